@@ -1,0 +1,5 @@
+import type { Coordinates } from '@kilopost/domain';
+
+export interface MapViewProps {
+  onPress?: (coordinates: Coordinates) => void;
+}
