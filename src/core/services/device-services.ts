@@ -5,7 +5,12 @@ import type { MapViewProps } from './map-view';
 import type { FileUploader, NetworkStatus } from './network';
 import type { Permissions } from './permissions';
 import type { FileStorage, KeyValueStorage, TokenStorage } from './storage';
-import type { CameraViewProps, DateTimePickerProps, SignaturePadProps } from './views';
+import type {
+  CameraViewProps,
+  DateTimePickerProps,
+  RemoteImageProps,
+  SignaturePadProps,
+} from './views';
 
 export interface AppLifecycle {
   /** Reports every change; the app starts in the foreground. Returns the unsubscribe function. */
@@ -51,4 +56,5 @@ export interface DeviceServices {
   SignaturePad: ComponentType<SignaturePadProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
+  RemoteImage: ComponentType<RemoteImageProps>;
 }

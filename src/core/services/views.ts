@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import type { ImageResizeMode, ImageStyle, StyleProp } from 'react-native';
 
 export const PHOTO_LONG_EDGE_PX = 1600;
 export const PHOTO_JPEG_QUALITY_PERCENT = 75;
@@ -48,4 +49,14 @@ export interface DateTimePickerProps {
   cancelLabel: string;
   onConfirm: (value: Date) => void;
   onCancel: () => void;
+}
+
+/** An image that the API serves only with request headers. */
+export interface RemoteImageProps {
+  uri: string;
+  headers: Record<string, string>;
+  style?: StyleProp<ImageStyle>;
+  resizeMode?: ImageResizeMode;
+  onLoad?: () => void;
+  onError?: () => void;
 }
