@@ -2,7 +2,7 @@ import { createFieldViolation, type RuleViolation } from '../errors';
 import { MAX_EXPENSES_PER_ORDER } from '../limits';
 import type { DriverActionOf } from '../schemas/driver-action';
 import type { Expense, ExpenseStatus, Order, OrderStatus } from '../schemas/order';
-import { addDays, getVietnamDayStart, HOUR_MS } from '../vietnam-time';
+import { addDays, getVietnamDayStart, HOUR_MS, toVietnamDate } from '../vietnam-time';
 import {
   createIdConflictViolation,
   createNotFoundViolation,
@@ -22,6 +22,11 @@ export interface SpentAtRange {
 
 /** `total` is pending plus approved. */
 export type ExpenseTotals = Record<ExpenseStatus | 'total', number>;
+
+export type DuplicateCandidate = Pick<
+  Expense,
+  'id' | 'driverId' | 'type' | 'amount' | 'spentAt' | 'status'
+>;
 
 export function canLogExpenses(order: Order): boolean {
   return EXPENSE_ORDER_STATUSES.includes(order.status);
@@ -54,6 +59,23 @@ export function computeExpenseTotals(
   const totals = { pending: 0, approved: 0, rejected: 0 };
   for (const { status, amount } of expenses) totals[status] += amount;
   return { ...totals, total: totals.pending + totals.approved };
+}
+
+/** Returns the first other expense of the same driver, type, amount and day. Rejected ones never match. */
+export function findPossibleDuplicate(
+  expense: DuplicateCandidate,
+  candidates: readonly DuplicateCandidate[],
+): DuplicateCandidate | undefined {
+  if (expense.status === 'rejected') return undefined;
+  return candidates.find(
+    candidate =>
+      candidate.id !== expense.id &&
+      candidate.status !== 'rejected' &&
+      candidate.driverId === expense.driverId &&
+      candidate.type === expense.type &&
+      candidate.amount === expense.amount &&
+      toVietnamDate(candidate.spentAt) === toVietnamDate(expense.spentAt),
+  );
 }
 
 /** A review is final: a reviewed expense accepts no update, deletion or second review. */

@@ -1,4 +1,5 @@
 import type { Expense, Leg, Order, OrderStatus, Photo, Stop } from '../schemas/order';
+import type { User } from '../schemas/user';
 
 export const ORDER_STATUSES_BY_TAB = {
   new: ['assigned'],
@@ -16,6 +17,11 @@ export interface MissingStopRequirements {
 
 export function isOrderInTab(order: Pick<Order, 'status'>, tab: OrderTab): boolean {
   return ORDER_STATUSES_BY_TAB[tab].some(status => status === order.status);
+}
+
+/** A dispatcher reaches every order; a driver only those that were assigned to him. */
+export function canAccessOrder(user: User, order: Pick<Order, 'driverId' | 'status'>): boolean {
+  return user.role === 'dispatcher' || (order.driverId === user.id && order.status !== 'draft');
 }
 
 /** Returns the stops of all legs in driving order. */
