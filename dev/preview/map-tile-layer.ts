@@ -1,21 +1,21 @@
 import { GridLayer, type Coords } from 'leaflet';
 import {
-  OVERVIEW_MANIFEST_NAME,
-  STREET_MANIFEST_NAME,
+  OVERVIEW_MANIFEST_PATH,
+  STREET_MANIFEST_PATH,
   type Tileset,
 } from '../../src/core/services/map-view';
 
 const TILES_URL = '/tiles';
 
-async function fetchManifest(manifestName: string): Promise<Tileset[]> {
-  const response = await fetch(`${TILES_URL}/${manifestName}`);
-  if (response.status === 404 && manifestName === STREET_MANIFEST_NAME) return [];
+async function fetchManifest(manifestPath: string): Promise<Tileset[]> {
+  const response = await fetch(`${TILES_URL}/${manifestPath}`);
+  if (response.status === 404 && manifestPath === STREET_MANIFEST_PATH) return [];
   if (!response.ok) throw new Error(`GET ${response.url} returned ${response.status}`);
   return response.json();
 }
 
 export async function fetchTilesets(): Promise<Tileset[]> {
-  const manifests = [OVERVIEW_MANIFEST_NAME, STREET_MANIFEST_NAME].map(fetchManifest);
+  const manifests = [OVERVIEW_MANIFEST_PATH, STREET_MANIFEST_PATH].map(fetchManifest);
   return (await Promise.all(manifests)).flat();
 }
 

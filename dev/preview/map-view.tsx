@@ -2,6 +2,7 @@ import * as Leaflet from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import {
+  MAP_GROUND_COLOR,
   MAX_MAP_ZOOM,
   MIN_MAP_ZOOM,
   type MapBounds,
@@ -53,7 +54,7 @@ function BrowserMarker({ map, marker }: { map: Leaflet.Map; marker: MapMarker })
 }
 
 export function BrowserMapView(props: MapViewProps): ReactElement {
-  const { cameraBounds, markers, circles, masks, maskColor } = props;
+  const { cameraBounds, markers, circles, masks } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Leaflet.Map | null>(null);
 
@@ -111,7 +112,12 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
 
   useEffect(() => {
     if (!map) return;
-    const maskStyle = { stroke: false, fillColor: maskColor, fillOpacity: 1, interactive: false };
+    const maskStyle = {
+      stroke: false,
+      fillColor: MAP_GROUND_COLOR,
+      fillOpacity: 1,
+      interactive: false,
+    };
     const layers = Leaflet.layerGroup([
       ...masks.map(mask => Leaflet.rectangle(toLeafletBounds(mask), maskStyle)),
       ...circles.map(({ center, radiusM, strokeColor, fillColor }) =>
@@ -126,14 +132,14 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
       ),
     ]).addTo(map);
     return () => void layers.remove();
-  }, [map, masks, maskColor, circles]);
+  }, [map, masks, circles]);
 
   return (
     <>
       <div
         ref={containerRef}
         data-testid="map-view"
-        style={{ position: 'absolute', inset: 0, zIndex: 0, background: maskColor }}
+        style={{ position: 'absolute', inset: 0, zIndex: 0, background: MAP_GROUND_COLOR }}
       />
       {map && markers.map(marker => <BrowserMarker key={marker.key} map={map} marker={marker} />)}
     </>

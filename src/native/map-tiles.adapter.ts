@@ -2,8 +2,8 @@ import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { Mutex } from 'async-mutex';
 import {
-  OVERVIEW_MANIFEST_NAME,
-  STREET_MANIFEST_NAME,
+  OVERVIEW_MANIFEST_PATH,
+  STREET_MANIFEST_PATH,
   type Tileset,
 } from '../core/services/map-view';
 
@@ -22,14 +22,14 @@ function getBundledPath(relativePath: string): string {
     : `${fs.dirs.MainBundleDir}/${relativePath}`;
 }
 
-async function readManifest(manifestName: string): Promise<Tileset[]> {
-  return JSON.parse(await fs.readFile(getBundledPath(`tiles/${manifestName}`), 'utf8'));
+async function readManifest(manifestPath: string): Promise<Tileset[]> {
+  return JSON.parse(await fs.readFile(getBundledPath(`tiles/${manifestPath}`), 'utf8'));
 }
 
 // fs.exists reports false for a compressed Android asset, so only a read can tell.
 async function readStreetManifest(): Promise<Tileset[]> {
   try {
-    return await readManifest(STREET_MANIFEST_NAME);
+    return await readManifest(STREET_MANIFEST_PATH);
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return [];
     throw error;
@@ -58,7 +58,7 @@ async function copyAndroidAssets({ rootDirectory, tilesets }: InstalledTiles): P
 
 /** Makes the bundled tilesets readable by the native tile layer. */
 export async function installTiles(): Promise<InstalledTiles> {
-  const manifests = await Promise.all([readManifest(OVERVIEW_MANIFEST_NAME), readStreetManifest()]);
+  const manifests = await Promise.all([readManifest(OVERVIEW_MANIFEST_PATH), readStreetManifest()]);
   const tilesets = manifests.flat();
   if (Platform.OS !== 'android') return { rootDirectory: getBundledPath('tiles'), tilesets };
 

@@ -11,6 +11,7 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 import {
+  MAP_GROUND_COLOR,
   MAX_MAP_ZOOM,
   MIN_MAP_ZOOM,
   TILE_IMAGE_SIZE_PX,
@@ -57,7 +58,6 @@ export function NativeMapView({
   markers,
   circles,
   masks,
-  maskColor,
   onPress,
   onVisibleBoundsChange,
   onTilesetsLoad,
@@ -127,8 +127,8 @@ export function NativeMapView({
           <Polygon
             key={index}
             coordinates={listCorners(mask)}
-            fillColor={maskColor}
-            strokeColor={maskColor}
+            fillColor={MAP_GROUND_COLOR}
+            strokeColor={MAP_GROUND_COLOR}
             zIndex={0}
           />
         ))}

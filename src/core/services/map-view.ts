@@ -3,13 +3,16 @@ import type { ReactElement } from 'react';
 
 export const MIN_MAP_ZOOM = 4;
 export const MAX_MAP_ZOOM = 17;
+export const OVERVIEW_MAX_ZOOM = 10;
 
 /** Each manifest is a JSON array of `Tileset` in the tiles directory. */
-export const OVERVIEW_MANIFEST_NAME = 'overview.json';
+export const OVERVIEW_MANIFEST_PATH = 'overview/manifest.json';
 /** Exists only after a street tileset has been built. */
-export const STREET_MANIFEST_NAME = 'streets.json';
+export const STREET_MANIFEST_PATH = 'streets/manifest.json';
 
 export const TILE_IMAGE_SIZE_PX = 512;
+/** The colour of land in every tileset. */
+export const MAP_GROUND_COLOR = '#F8F6F0';
 
 /** In degrees. */
 export interface MapBounds {
@@ -57,9 +60,8 @@ export interface MapViewProps {
   cameraBounds: MapBounds;
   markers: MapMarker[];
   circles: MapCircle[];
-  /** Opaque rectangles above the tiles and below the circles. */
+  /** Rectangles in `MAP_GROUND_COLOR`, above the tiles and below the circles. */
   masks: MapBounds[];
-  maskColor: string;
   onPress?: (coordinates: Coordinates) => void;
   /** Called when the camera comes to rest. */
   onVisibleBoundsChange: (bounds: MapBounds) => void;
