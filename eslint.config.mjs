@@ -54,6 +54,10 @@ export default defineConfig(
       'no-nested-ternary': 'error',
       'max-lines': ['error', 300],
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },

@@ -1,0 +1,13 @@
+export { auth } from './auth';
+export { camera } from './camera';
+export { common } from './common';
+export { dispatch } from './dispatch';
+export { errors } from './errors';
+export { expenses } from './expenses';
+export { formats } from './formats';
+export { map } from './map';
+export { media } from './media';
+export { orders } from './orders';
+export { outbox } from './outbox';
+export { profile } from './profile';
+export { stops } from './stops';

@@ -1,0 +1,53 @@
+export const map = {
+  title: 'Map',
+  openMap: 'Open map',
+  openStop: 'Open stop',
+  navigate: 'Navigate',
+  noNavigationApp: 'No navigation app was found on this phone',
+  loading: 'Preparing the map',
+  loadFailedTitle: "Couldn't open the map",
+  loadFailedMessage: 'Check that this phone has free storage, then try again.',
+  orderMissingTitle: 'This order is no longer available',
+  orderMissingMessage: 'Go back to see your current orders.',
+
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  showOrder: 'Show all stops',
+  showRegion: 'Show nearby towns',
+  showRadius: 'Show radius',
+  scale: 'Scale: {{distance}}',
+  scaleKilometres: '{{value, number}}\u00a0km',
+  noStreetMap: 'No street map for this area',
+
+  previousStop: 'Previous stop',
+  nextStop: 'Next stop',
+  stopOfCount: 'Stop {{stopNumber}} of {{stopCount}} · {{progress}}',
+  stopPin: 'Stop {{stopNumber}}, {{name}}, {{progress}}',
+  progress: { completed: 'Completed', current: 'Current', upcoming: 'Not started' },
+  distanceAway: '{{distance}} away',
+  radius: 'check in within {{radius}}',
+
+  myPosition: 'My position',
+  positionTime: 'Your position at {{time}}',
+  noPosition: "Your position hasn't been read yet",
+  positionFailure: {
+    denied: "Kilopost can't use your location. Tap to open settings.",
+    services_off: 'Location is turned off. Tap to open settings.',
+    no_fix: "Couldn't find your position. Move into the open and tap to try again.",
+  },
+
+  inRangePin: 'Check-in at stop {{stopNumber}}, in range',
+  outOfRangePin: 'Check-in at stop {{stopNumber}}, out of range',
+  checkedInRange: 'Check-in in range',
+  checkedOutOfRange: 'Check-in out of range',
+  checkInDistance: '{{distance}} from the stop · accurate to {{accuracy}}',
+  noCheckInTitle: 'No check-in',
+  noCheckInMessage: 'None has been received for this stop.',
+
+  tapToPlace: 'Tap the map to place the stop',
+  pickedPin: 'Stop position',
+  pickedRadius: 'Check-in radius {{radius}}',
+  overviewOnlyTitle: 'Overview map only: a tap is approximate',
+  overviewOnlyMessage:
+    'For the exact gate, press and hold it in your map app, copy its coordinates and paste them into the stop.',
+};
