@@ -1,0 +1,1 @@
+export { MediaViewerScreen } from './screens/media-viewer/media-viewer.screen';

@@ -1,0 +1,1 @@
+export { DispatcherProfileScreen, DriverProfileScreen } from './screens/profile/profile.screen';
