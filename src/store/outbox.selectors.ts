@@ -1,6 +1,14 @@
+import type { MediaAction } from '@kilopost/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import type { AppErrorCode } from '../core/api-error';
-import { getRecordId, isFailed, isQueued, listTopLevelItems, type OutboxItem } from './outbox-item';
+import {
+  getRecordId,
+  isFailed,
+  isMediaAction,
+  isQueued,
+  listTopLevelItems,
+  type OutboxItem,
+} from './outbox-item';
 import { listRefusedExpenses } from './refused-expenses';
 import type { RootState } from './root-reducer';
 
@@ -53,4 +61,10 @@ export function selectIsRecordUnsynced(state: RootState, recordId: string): bool
 /** Returns why the queue is waiting or the latest refresh failed, or null when both succeeded. */
 export function selectSyncErrorCode(state: RootState): AppErrorCode | null {
   return state.outbox.items.find(isQueued)?.lastError ?? state.syncStatus.orderList.errorCode;
+}
+
+/** Returns the action with the image of `item`: its own, or the receipt that was saved with it. */
+export function selectMediaAction(state: RootState, item: OutboxItem): MediaAction | undefined {
+  const { action } = state.outbox.items.find(({ parentId }) => parentId === item.id) ?? item;
+  return isMediaAction(action) ? action : undefined;
 }

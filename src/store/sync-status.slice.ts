@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppErrorCode } from '../core/api-error';
 
-export type WorkerStatus =
-  | { phase: 'idle' }
+type WorkerStatus =
   | { phase: 'sending'; itemId: string; uploadPercent: number | null }
   | { phase: 'backoff'; itemId: string; nextAttemptAt: string };
 
@@ -17,13 +16,14 @@ interface OrderListState {
 /** Never stored. */
 interface SyncStatusState {
   isOffline: boolean;
-  worker: WorkerStatus;
+  /** Null while the queue is empty. */
+  worker: WorkerStatus | null;
   orderList: OrderListState;
 }
 
 const initialState: SyncStatusState = {
   isOffline: false,
-  worker: { phase: 'idle' },
+  worker: null,
   orderList: { hasLoaded: false, errorCode: null, nextCursor: null, isLoadingOlder: false },
 };
 
@@ -34,11 +34,11 @@ export const syncStatusSlice = createSlice({
     connectivityChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
       state.isOffline = !isConnected;
     },
-    workerStatusChanged(state, { payload: status }: PayloadAction<WorkerStatus>) {
+    workerStatusChanged(state, { payload: status }: PayloadAction<WorkerStatus | null>) {
       state.worker = status;
     },
     uploadProgressed({ worker }, { payload }: PayloadAction<{ itemId: string; percent: number }>) {
-      if (worker.phase === 'sending' && worker.itemId === payload.itemId)
+      if (worker?.phase === 'sending' && worker.itemId === payload.itemId)
         worker.uploadPercent = payload.percent;
     },
     orderListChanged(state, { payload: changes }: PayloadAction<Partial<OrderListState>>) {
@@ -47,7 +47,8 @@ export const syncStatusSlice = createSlice({
   },
   selectors: {
     selectIsOffline: state => state.isOffline,
-    selectWorkerStatus: state => state.worker,
+    selectItemWorkerStatus: ({ worker }, itemId: string) =>
+      worker?.itemId === itemId ? worker : null,
   },
 });
 

@@ -1,4 +1,4 @@
-import { canSkipItem, isFailed, type OutboxItem } from '../store/outbox-item';
+import { canSkipItem, isFailed } from '../store/outbox-item';
 import { listFailedExpenseItems } from '../store/refused-expenses';
 import type { UserStore } from '../store/user-store';
 import {
@@ -19,16 +19,18 @@ export interface OutboxCommands {
   /** Fails an item that keeps getting status 500, so that the items behind it are sent. */
   skipItem: (itemId: string) => Promise<void>;
   /** Only a failed item can be discarded. */
-  discardItem: (itemId: string) => Promise<void>;
-  discardFailedItems: (orderId: string) => Promise<void>;
+  discardItems: (itemIds: string[]) => Promise<void>;
   discardRefusedExpense: (expenseId: string) => Promise<void>;
 }
 
 export function createOutboxCommands(store: UserStore, worker: OutboxWorker): OutboxCommands {
-  function discardItems(selectItems: (failedItems: OutboxItem[]) => OutboxItem[]): Promise<void> {
+  function discardItems(itemIds: string[]): Promise<void> {
     return store.changeOutbox(items => {
-      const itemIds = selectItems(items.filter(isFailed)).map(item => item.id);
-      return removeItems(items, itemIds);
+      const failedIds = items.filter(isFailed).map(item => item.id);
+      return removeItems(
+        items,
+        itemIds.filter(id => failedIds.includes(id)),
+      );
     });
   }
 
@@ -54,10 +56,10 @@ export function createOutboxCommands(store: UserStore, worker: OutboxWorker): Ou
       });
       void worker.sendWithoutDelay();
     },
-    discardItem: itemId => discardItems(items => items.filter(item => item.id === itemId)),
-    discardFailedItems: orderId =>
-      discardItems(items => items.filter(item => item.orderId === orderId)),
-    discardRefusedExpense: expenseId =>
-      discardItems(items => listFailedExpenseItems(items, expenseId)),
+    discardItems,
+    discardRefusedExpense: expenseId => {
+      const failedItems = listFailedExpenseItems(store.getState().outbox.items, expenseId);
+      return discardItems(failedItems.map(item => item.id));
+    },
   };
 }

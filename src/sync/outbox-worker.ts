@@ -126,7 +126,7 @@ export function createOutboxWorker(context: SyncContext): OutboxWorker {
     isDraining = true;
     for (let item = findNextItem(); item; item = findNextItem()) await attemptItem(item);
     isDraining = false;
-    if (backoffTimer === undefined) store.dispatch(workerStatusChanged({ phase: 'idle' }));
+    if (backoffTimer === undefined) store.dispatch(workerStatusChanged(null));
   }
 
   function sendQueuedItems(): Promise<void> {

@@ -21,4 +21,5 @@ export { SyncBanner } from './components/sync-banner.component';
 export { SyncSummaryCard } from './components/sync-summary-card.component';
 export { useAppSelector, useDriverSync } from './driver-sync.context';
 export { DriverSyncProvider } from './driver-sync.provider';
+export { SyncQueueScreen } from './screens/sync-queue/sync-queue.screen';
 export { useSaveActions } from './use-save-actions';

@@ -39,6 +39,7 @@ export const outbox = {
   discardTitle_other: 'Discard {{count}} items?',
   discardMessage:
     "What you discard is deleted from this phone and never reaches your company. This can't be undone.",
+  skipItem: 'Skip this item',
   skip: 'Skip',
   skipTitle: 'Skip this item?',
   skipMessage:
@@ -58,7 +59,6 @@ export const outbox = {
   },
   distanceFromStop: '{{distance}} from the stop',
   signedBy: 'Signed by {{recipientName}}',
-  quantity: 'Quantity {{quantity}}',
   spentAt: 'Spent {{time}}',
   storageErrorTitle: "Can't read your saved work",
   storageErrorMessage:

@@ -23,8 +23,8 @@ export const outbox: typeof english = {
   orderFailedCount_other: '{{orderCode}}: {{count}} mục bị lỗi',
   advice: {
     cancelled:
-      'Đơn hàng đã bị hủy. Công ty chưa nhận được các mục này. Hãy đưa điều phối viên xem trước khi xóa bỏ.',
-    correctable: 'Hãy mở chi phí của đơn này để sửa và gửi lại.',
+      'Lệnh đã bị hủy. Công ty chưa nhận được các mục này. Hãy đưa điều phối viên xem trước khi xóa bỏ.',
+    correctable: 'Hãy mở chi phí của lệnh này để sửa và gửi lại.',
     retryable: 'Hãy xử lý nguyên nhân bên dưới rồi bấm Thử lại để gửi lại.',
     final: 'Các mục này không thể gửi lại. Chúng vẫn ở trên điện thoại cho đến khi bạn xóa bỏ.',
   },
@@ -42,26 +42,26 @@ export const outbox: typeof english = {
   discardTitle_other: 'Xóa bỏ {{count}} mục?',
   discardMessage:
     'Mục bị xóa bỏ sẽ mất khỏi điện thoại và không bao giờ được gửi về công ty. Không thể hoàn tác.',
+  skipItem: 'Tạm bỏ qua mục này',
   skip: 'Tạm bỏ qua',
   skipTitle: 'Tạm bỏ qua mục này?',
   skipMessage:
     'Máy chủ liên tục báo lỗi với mục này. Bỏ qua để các mục khác được gửi. Mục này vẫn ở trên điện thoại và bạn có thể thử lại sau.',
   item: {
-    acceptOrder: 'Nhận đơn',
-    rejectOrder: 'Từ chối đơn',
+    acceptOrder: 'Nhận lệnh',
+    rejectOrder: 'Từ chối lệnh',
     startLeg: 'Bắt đầu chặng',
     createCheckIn: 'Check-in',
     addPhoto: 'Ảnh: {{category}}',
     deletePhoto: 'Xóa ảnh',
     saveSignature: 'Chữ ký',
     completeStop: 'Hoàn thành điểm dừng',
-    createExpense: 'Chi phí mới',
-    updateExpense: 'Sửa chi phí',
-    deleteExpense: 'Xóa chi phí',
+    createExpense: 'Khoản chi mới',
+    updateExpense: 'Sửa khoản chi',
+    deleteExpense: 'Xóa khoản chi',
   },
   distanceFromStop: 'Cách điểm dừng {{distance}}',
   signedBy: 'Người ký: {{recipientName}}',
-  quantity: 'Số lượng {{quantity}}',
   spentAt: 'Đã chi {{time}}',
   storageErrorTitle: 'Không đọc được dữ liệu đã lưu',
   storageErrorMessage:
