@@ -21,6 +21,7 @@ const LAYER_DEPENDENCIES = {
 /** Each feature module, and the modules whose index.ts it may import. The graph has no cycle. */
 const MODULE_DEPENDENCIES = {
   orders: ['outbox'],
+  map: ['outbox'],
   stops: ['outbox', 'map'],
   expenses: ['outbox'],
   dispatch: ['expenses', 'map'],

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DriverTabParams } from '../core/route-params';
+import { MapScreen } from '../modules/map';
 import { MediaViewerScreen } from '../modules/media';
 import { DriverSyncProvider, SyncQueueScreen } from '../modules/outbox';
 import { DriverProfileScreen } from '../modules/profile';
@@ -30,6 +31,7 @@ export function DriverNavigator(): ReactElement {
     <DriverSyncProvider>
       <StackNavigator>
         <StackScreen name="DriverTabs" component={DriverTabs} />
+        <StackScreen name="Map" component={MapScreen} />
         <StackScreen name="SyncQueue" component={SyncQueueScreen} />
         <StackScreen
           name="MediaViewer"

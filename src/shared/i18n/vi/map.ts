@@ -9,8 +9,8 @@ export const map: typeof english = {
   loading: 'Đang chuẩn bị bản đồ',
   loadFailedTitle: 'Không mở được bản đồ',
   loadFailedMessage: 'Hãy kiểm tra điện thoại còn bộ nhớ trống rồi thử lại.',
-  orderMissingTitle: 'Đơn này không còn nữa',
-  orderMissingMessage: 'Hãy quay lại để xem các đơn hiện tại.',
+  orderMissingTitle: 'Lệnh này không còn nữa',
+  orderMissingMessage: 'Hãy quay lại để xem các lệnh hiện tại.',
 
   zoomIn: 'Phóng to',
   zoomOut: 'Thu nhỏ',

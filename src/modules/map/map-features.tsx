@@ -1,0 +1,94 @@
+import { listStops, type Coordinates, type Order, type Stop } from '@kilopost/domain';
+import type { TFunction } from 'i18next';
+import type { MapMarker } from '../../core/services/map-view';
+import { getStopMarker } from '../../shared/components/orders/timeline.component';
+import { colors } from '../../shared/theme';
+import { PointPin, PROGRESS_COLORS, StopPin } from './components/pins.component';
+import type { PixelOffset } from './map-geometry';
+import { computePinOffsets } from './pin-offsets';
+
+/** A pin and the circle around it. */
+export interface MapFeature extends MapMarker {
+  radiusM: number;
+  color: string;
+  /** Moves the pin, but not the circle. */
+  pinOffset?: PixelOffset;
+}
+
+const Z_INDEXES = { point: 1, completed: 2, upcoming: 3, current: 4, selected: 5 };
+
+export interface StopSelection {
+  /** Undefined only for a draft without stops. */
+  selectedStop: Stop | undefined;
+  selectStop: (stopId: string) => void;
+}
+
+/** The circles are the check-in radii. */
+export function buildStopFeatures(
+  order: Order,
+  t: TFunction,
+  selection?: StopSelection,
+): MapFeature[] {
+  const stops = listStops(order);
+  const pinOffsets = computePinOffsets(stops);
+  return stops.map((stop, index) => {
+    const { stopNumber, progress } = getStopMarker(order, stop);
+    const isSelected = stop.id === selection?.selectedStop?.id;
+    const pinProps = {
+      stopNumber,
+      progress,
+      isSelected,
+      isFlagged: stop.checkIn?.inRange === false,
+    };
+    return {
+      key: JSON.stringify(pinProps),
+      coordinates: { lat: stop.lat, lng: stop.lng },
+      pinOffset: pinOffsets[index],
+      radiusM: stop.radiusM,
+      color: PROGRESS_COLORS[progress],
+      view: <StopPin {...pinProps} />,
+      accessibilityLabel: t('map.stopPin', {
+        stopNumber,
+        name: stop.name,
+        progress: t(`map.progress.${progress}`),
+      }),
+      zIndex: Z_INDEXES[isSelected ? 'selected' : progress],
+      onPress: selection && (() => selection.selectStop(stop.id)),
+    };
+  });
+}
+
+/** The circles are the accuracies. */
+export function buildCheckInFeatures(order: Order, t: TFunction): MapFeature[] {
+  return listStops(order).flatMap(({ checkIn }, index) => {
+    if (!checkIn) return [];
+    const color = checkIn.inRange ? colors.success : colors.warning;
+    return {
+      key: checkIn.id,
+      coordinates: { lat: checkIn.lat, lng: checkIn.lng },
+      radiusM: checkIn.accuracyM,
+      color,
+      view: <PointPin color={color} />,
+      accessibilityLabel: t(checkIn.inRange ? 'map.inRangePin' : 'map.outOfRangePin', {
+        stopNumber: index + 1,
+      }),
+      zIndex: Z_INDEXES.point,
+    };
+  });
+}
+
+export function buildPositionFeature(
+  { lat, lng }: Coordinates,
+  radiusM: number,
+  accessibilityLabel: string,
+): MapFeature {
+  return {
+    key: 'position',
+    coordinates: { lat, lng },
+    radiusM,
+    color: colors.primary,
+    view: <PointPin color={colors.primary} hasHalo />,
+    accessibilityLabel,
+    zIndex: Z_INDEXES.point,
+  };
+}
