@@ -74,7 +74,7 @@ function selectMaxZoom(bounds: MapBounds, sourcePath: string): number {
   const tileCount = countTilesToZoom(bounds, REQUIRED_MAX_ZOOM);
   if (tileCount <= MAX_TILE_COUNT) return REQUIRED_MAX_ZOOM;
   throw new Error(
-    `${sourcePath} needs ${tileCount} tiles and the limit is ${MAX_TILE_COUNT}: extract an area of at most 65 by 65 km`,
+    `${sourcePath} needs ${tileCount} tiles and the limit is ${MAX_TILE_COUNT}: extract an area of at most 60 by 60 km`,
   );
 }
 
