@@ -54,4 +54,4 @@ export const syncStatusSlice = createSlice({
 
 export const { connectivityChanged, workerStatusChanged, uploadProgressed, orderListChanged } =
   syncStatusSlice.actions;
-export const { selectIsOffline, selectWorkerStatus } = syncStatusSlice.selectors;
+export const { selectIsOffline, selectItemWorkerStatus } = syncStatusSlice.selectors;
