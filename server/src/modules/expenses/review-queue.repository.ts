@@ -1,0 +1,94 @@
+import type {
+  DriverSummary,
+  DuplicateCandidate,
+  Expense,
+  ExpensePage,
+  ExpenseStatus,
+} from '@kilopost/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import { expenseJson, orderDriverJson } from '../orders/order-json';
+
+export interface ExpenseQuery {
+  status?: ExpenseStatus;
+  driverId?: string;
+  cursor?: [spentAt: string, id: string];
+}
+
+export interface ReviewRow {
+  expense: Expense;
+  orderCode: string;
+  driver: DriverSummary;
+}
+
+function selectExpenses(
+  database: Database,
+  { status, driverId }: ExpenseQuery,
+): SelectQueryBuilder<Tables, 'expenses', object> {
+  let query = database.selectFrom('expenses');
+  if (status) query = query.where('expenses.status', '=', status);
+  if (driverId) query = query.where('expenses.driverId', '=', driverId);
+  return query;
+}
+
+function selectReviewRows(
+  database: Database,
+  filter: ExpenseQuery = {},
+): SelectQueryBuilder<Tables, 'expenses' | 'orders', ReviewRow> {
+  return selectExpenses(database, filter)
+    .innerJoin('orders', 'orders.id', 'expenses.orderId')
+    .select([expenseJson.as('expense'), 'orders.code as orderCode', orderDriverJson.as('driver')]);
+}
+
+export function findReviewRow(database: Database, id: string): Promise<ReviewRow | undefined> {
+  return selectReviewRows(database).where('expenses.id', '=', id).executeTakeFirst();
+}
+
+export function listReviewRows(
+  database: Database,
+  filter: ExpenseQuery,
+  { direction, limit }: { direction: 'asc' | 'desc'; limit: number },
+): Promise<ReviewRow[]> {
+  let query = selectReviewRows(database, filter);
+  if (filter.cursor) {
+    const operator = direction === 'asc' ? '>' : '<';
+    query = query.where(sql`(spent_at, expenses.id)`, operator, sql`(${sql.join(filter.cursor)})`);
+  }
+  return query
+    .orderBy('spentAt', direction)
+    .orderBy('expenses.id', direction)
+    .limit(limit)
+    .execute();
+}
+
+export function sumExpenses(
+  database: Database,
+  filter: ExpenseQuery,
+): Promise<Pick<ExpensePage, 'totalCount' | 'totalAmount'>> {
+  return selectExpenses(database, filter)
+    .select([
+      sql<number>`count(*)`.as('totalCount'),
+      sql<number>`coalesce(sum(amount), 0)`.as('totalAmount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns what the same drivers spent within a day of the given expenses, oldest first. */
+export function listNearbyExpenses(
+  database: Database,
+  expenseIds: string[],
+): Promise<DuplicateCandidate[]> {
+  return database
+    .selectFrom('expenses as given')
+    .innerJoin('expenses as nearby', 'nearby.driverId', 'given.driverId')
+    .select(['nearby.id', 'nearby.driverId', 'nearby.type'])
+    .select(['nearby.amount', 'nearby.spentAt', 'nearby.status'])
+    .distinct()
+    .where('given.id', '=', sql<string>`any(${expenseIds})`)
+    .where('nearby.spentAt', '>', sql<string>`given.spent_at - interval '24 hours'`)
+    .where('nearby.spentAt', '<', sql<string>`given.spent_at + interval '24 hours'`)
+    .orderBy('nearby.spentAt')
+    .orderBy('nearby.id')
+    .execute();
+}
