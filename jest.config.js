@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'react-error-boundary',
 ];
 
 module.exports = {

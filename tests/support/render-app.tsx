@@ -52,3 +52,9 @@ export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
 }
+
+export async function submitSignIn(username: string, password: string) {
+  await fillField('Username', username);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
