@@ -76,7 +76,10 @@ export async function openDriverSync(
   const repository = createDriverRepository(apiClient, fileStorage, userId);
   const context = { store, repository, reportError };
   const worker = createOutboxWorker(context);
-  const { refreshOrders, loadOlderOrders, abortRefresh } = createOrderLoader(context);
+  const { refreshOrders, loadOlderOrders, abortRefresh } = createOrderLoader(
+    context,
+    worker.sendWithoutDelay,
+  );
 
   async function syncNow(): Promise<void> {
     await Promise.all([worker.sendWithoutDelay(), refreshOrders()]);

@@ -12,7 +12,11 @@ export interface OrderLoader {
   abortRefresh: () => void;
 }
 
-export function createOrderLoader(context: SyncContext): OrderLoader {
+/**
+ * On weak signal a phone reports a connection throughout, so `onReconnect` is called for the first
+ * refresh that succeeds after one that got no answer.
+ */
+export function createOrderLoader(context: SyncContext, onReconnect: () => void): OrderLoader {
   const { store, repository, reportError } = context;
   let etag: string | undefined;
   let refreshController = new AbortController();
@@ -56,6 +60,7 @@ export function createOrderLoader(context: SyncContext): OrderLoader {
         etag = response.etag;
         applyFirstPage(response.data);
       }
+      if (store.getState().syncStatus.orderList.errorCode === 'network_unreachable') onReconnect();
       store.dispatch(orderListChanged({ hasLoaded: true, errorCode: null }));
       recordServerContact(context);
     } catch (error) {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@kilopost/domain';
 import { HttpStatusCode } from 'axios';
-import { ApiError, getErrorCode } from '../core/api-error';
+import { ApiError, getErrorCode, type AppErrorCode } from '../core/api-error';
 import { ordersReceived } from '../store/orders.slice';
 import { isQueued, type OutboxItem } from '../store/outbox-item';
 import { selectOutboxItems } from '../store/outbox.selectors';
@@ -60,14 +60,12 @@ async function deliverItem(context: SyncContext, item: OutboxItem): Promise<void
   }
 }
 
-function recordAttempt(item: OutboxItem, error: unknown): OutboxItem {
-  const lastError = getErrorCode(error);
-  return {
-    ...item,
-    attempts: item.attempts + 1,
-    serverErrorCount: item.serverErrorCount + Number(lastError === 'internal_error'),
-    lastError,
-  };
+function recordAttempt(items: OutboxItem[], itemId: string, lastError: AppErrorCode): OutboxItem[] {
+  return items.map(item => {
+    if (item.id !== itemId) return item;
+    const serverErrorCount = item.serverErrorCount + Number(lastError === 'internal_error');
+    return { ...item, attempts: item.attempts + 1, serverErrorCount, lastError };
+  });
 }
 
 /** Sends the queued items in array order, one request at a time. */
@@ -113,10 +111,11 @@ export function createOutboxWorker(context: SyncContext): OutboxWorker {
     try {
       await deliverItem(context, item);
     } catch (error) {
-      if (getErrorCode(error) === 'session_ended') return stopWorker();
+      const errorCode = getErrorCode(error);
+      if (errorCode === 'session_ended') return stopWorker();
       reportError(error);
       await store
-        .changeOutbox(items => items.map(it => (it.id === item.id ? recordAttempt(it, error) : it)))
+        .changeOutbox(items => recordAttempt(items, item.id, errorCode))
         .catch(reportError);
       scheduleRetry(item.id);
     }
