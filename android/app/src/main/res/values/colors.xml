@@ -1,0 +1,4 @@
+<resources>
+    <color name="primary">#0B6A99</color>
+    <color name="background">#F8FAFC</color>
+</resources>
