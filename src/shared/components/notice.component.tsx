@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones, type Tone } from '../theme';
@@ -23,6 +23,8 @@ interface NoticeProps {
   icon?: IconName;
   onPress?: () => void;
   onDismiss?: () => void;
+  /** A text Button at the right edge. */
+  action?: ReactNode;
 }
 
 export function Notice({
@@ -32,6 +34,7 @@ export function Notice({
   icon = DEFAULT_ICONS[tone],
   onPress,
   onDismiss,
+  action,
 }: NoticeProps): ReactElement {
   const { t } = useTranslation();
   const content = (
@@ -64,6 +67,7 @@ export function Notice({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
+      {action ? <View style={styles.action}>{action}</View> : null}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -91,4 +95,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
+  action: { marginRight: spacing.sm },
 });

@@ -8,11 +8,16 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useDeviceServices } from '../../core/device-services.context';
 
 function createQueryClient(): QueryClient {
-  // The reported network status can be wrong, so it never pauses a request; a failure shows Retry.
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
-      mutations: { networkMode: 'always' },
+      queries: {
+        // The reported network status can be wrong, so it never pauses a request; a failure shows Retry.
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        // Data is dropped with its last screen, so a form never opens on an outdated copy.
+        gcTime: 0,
+      },
     },
   });
 }
@@ -30,7 +35,6 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
     () => networkStatus.addListener(isConnected => onlineManager.setOnline(isConnected)),
     [networkStatus],
   );
-  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

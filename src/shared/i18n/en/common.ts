@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Cancel',
   done: 'Done',
   dismiss: 'Dismiss',
+  clearSearch: 'Clear search',
   retry: 'Retry',
   discard: 'Discard',
   openSettings: 'Open settings',

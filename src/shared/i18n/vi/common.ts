@@ -6,6 +6,7 @@ export const common: typeof english = {
   cancel: 'Hủy',
   done: 'Xong',
   dismiss: 'Bỏ qua',
+  clearSearch: 'Xóa nội dung tìm',
   retry: 'Thử lại',
   discard: 'Xóa bỏ',
   openSettings: 'Mở cài đặt',

@@ -10,4 +10,5 @@ export { media } from './media';
 export { orders } from './orders';
 export { outbox } from './outbox';
 export { profile } from './profile';
+export { query } from './query';
 export { stops } from './stops';
