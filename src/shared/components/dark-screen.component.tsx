@@ -13,7 +13,7 @@ interface DarkScreenProps {
   onClose: () => void;
   /** One IconButton at the right of the title. */
   action?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The black, full-screen frame of the camera and the picture viewer. */

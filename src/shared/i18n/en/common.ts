@@ -3,6 +3,8 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
+  continue: 'Continue',
+  notNow: 'Not now',
   dismiss: 'Dismiss',
   clearSearch: 'Clear search',
   retry: 'Retry',

@@ -5,6 +5,8 @@ export const common: typeof english = {
   close: 'Đóng',
   cancel: 'Hủy',
   done: 'Xong',
+  continue: 'Tiếp tục',
+  notNow: 'Để sau',
   dismiss: 'Bỏ qua',
   clearSearch: 'Xóa nội dung tìm',
   retry: 'Thử lại',

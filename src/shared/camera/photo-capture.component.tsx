@@ -1,0 +1,192 @@
+import { toVietnamTime } from '@kilopost/domain';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeviceServices } from '../../core/device-services.context';
+import type { CameraHandle, CameraViewProps } from '../../core/services/views';
+import { AppText } from '../components/app-text.component';
+import { Button, IconButton } from '../components/button.component';
+import { DarkScreen } from '../components/dark-screen.component';
+import { Icon } from '../components/icon.component';
+import { Row } from '../components/layout.component';
+import { Notice } from '../components/notice.component';
+import { ErrorNotice } from '../components/states.component';
+import { Touchable } from '../components/touchable.component';
+import type { AsyncTask } from '../hooks/use-async-task';
+import { colors } from '../theme';
+import { CameraPermissionGate } from './camera-permission-gate.component';
+import { styles } from './photo-capture.style';
+import { usePhotoCaptureViewModel, type PhotoCaptureHandlers } from './photo-capture.view-model';
+
+interface PhotoCaptureProps extends PhotoCaptureHandlers {
+  title: string;
+  subject: CameraViewProps['subject'];
+  /** Above the shutter. */
+  savedPhotos?: ReactNode;
+  /** A Button at the right of the shutter. */
+  sideAction?: ReactNode;
+  isShutterDisabled?: boolean;
+  /** Above Retake and Save in the review step. */
+  reviewFields?: ReactNode;
+}
+
+/** The viewfinder, then a review step. It fills its parent, so a form can show it in its place. */
+export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
+  return (
+    <CameraPermissionGate title={props.title} onClose={props.onClose}>
+      <CaptureSteps {...props} />
+    </CameraPermissionGate>
+  );
+}
+
+function CaptureSteps({
+  title,
+  subject,
+  savedPhotos,
+  sideAction,
+  isShutterDisabled = false,
+  reviewFields,
+  ...handlers
+}: PhotoCaptureProps): ReactElement {
+  const { t } = useTranslation();
+  const { CameraView } = useDeviceServices();
+  const insets = useSafeAreaInsets();
+  const cameraRef = useRef<CameraHandle>(null);
+  const viewModel = usePhotoCaptureViewModel(cameraRef, handlers);
+  const { review, cameraStatus, isTorchOn, capture, submission } = viewModel;
+
+  const torchButton = cameraStatus.hasTorch && !review && (
+    <IconButton
+      icon={isTorchOn ? 'flash' : 'flash-off-outline'}
+      color="inverse"
+      accessibilityLabel={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
+      onPress={viewModel.toggleTorch}
+    />
+  );
+
+  return (
+    <DarkScreen
+      title={review ? t('camera.reviewTitle') : title}
+      action={torchButton}
+      onClose={viewModel.requestClose}
+    >
+      <View style={styles.viewfinder}>
+        {viewModel.hasCameraFailed ? (
+          <CameraFailureNotice onRetry={viewModel.restartCamera} />
+        ) : (
+          // It keeps running under the review step, so that the next photo needs no start-up time.
+          <View style={StyleSheet.absoluteFill}>
+            <CameraView
+              ref={cameraRef}
+              subject={subject}
+              isActive={viewModel.isActive}
+              isTorchOn={isTorchOn && !review}
+              onStatusChange={viewModel.setCameraStatus}
+              onError={viewModel.handleCameraError}
+            />
+          </View>
+        )}
+        {review && (
+          <Image
+            alt={t('camera.newPhoto')}
+            source={{ uri: review.uri }}
+            resizeMode="contain"
+            fadeDuration={0}
+            style={styles.reviewImage}
+          />
+        )}
+        <PositionStamp takenAt={review?.photo.takenAt} hasPosition={viewModel.hasPosition} />
+      </View>
+
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.controls}>
+        {review ? (
+          <>
+            {reviewFields}
+            <ErrorNotice error={submission.error} />
+            <Row gap="md">
+              <Button
+                label={t('camera.retake')}
+                icon="refresh"
+                variant="dark"
+                isFlexible
+                onPress={viewModel.retakePhoto}
+              />
+              <Button
+                label={t('camera.save')}
+                icon="checkmark"
+                isFlexible
+                isLoading={submission.isRunning}
+                onPress={submission.runTask}
+              />
+            </Row>
+          </>
+        ) : (
+          <>
+            {capture.error ? <Notice tone="danger" message={t('camera.captureFailed')} /> : null}
+            {savedPhotos}
+            <Row>
+              <View style={styles.shutterSide} />
+              <Shutter isDisabled={isShutterDisabled || !cameraStatus.isReady} capture={capture} />
+              <View style={styles.shutterSide}>{sideAction}</View>
+            </Row>
+          </>
+        )}
+      </KeyboardStickyView>
+    </DarkScreen>
+  );
+}
+
+function CameraFailureNotice({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="danger"
+      message={t('camera.cameraFailed')}
+      action={<Button label={t('common.retry')} variant="dangerText" isCompact onPress={onRetry} />}
+    />
+  );
+}
+
+interface PositionStampProps {
+  /** Undefined before the shutter. */
+  takenAt: string | undefined;
+  hasPosition: boolean;
+}
+
+function PositionStamp({ takenAt, hasPosition }: PositionStampProps): ReactElement {
+  const { t } = useTranslation();
+  const positionKey = hasPosition ? 'withPosition' : 'withoutPosition';
+  return (
+    <Row gap="xs" style={styles.stamp}>
+      <Icon name={hasPosition ? 'location' : 'location-outline'} size={13} color="inverse" />
+      <AppText variant="badge" color="inverse">
+        {takenAt
+          ? t(`camera.photoStamp.${positionKey}`, { time: toVietnamTime(takenAt) })
+          : t(`camera.viewfinderStamp.${positionKey}`)}
+      </AppText>
+    </Row>
+  );
+}
+
+interface ShutterProps {
+  isDisabled: boolean;
+  capture: AsyncTask;
+}
+
+function Shutter({ isDisabled, capture }: ShutterProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('camera.takePhoto')}
+      disabled={isDisabled || capture.isRunning}
+      onPress={() => capture.runTask()}
+      style={[styles.shutter, isDisabled && styles.disabledShutter]}
+    >
+      <View style={styles.shutterDisc}>
+        {capture.isRunning && <ActivityIndicator color={colors.text} aria-hidden />}
+      </View>
+    </Touchable>
+  );
+}
