@@ -9,10 +9,13 @@ body {
   font-size: 14px;
 }
 
-/* The renderer's font stack prefers the desktop's system font. Icons set their font inline. */
 #root * {
   box-sizing: border-box;
-  font-family: Roboto, sans-serif;
+}
+
+/* The web renderer and React Navigation name the desktop's system font. Android's is Roboto. */
+#root :not([style*='Ionicons']) {
+  font-family: Roboto, sans-serif !important;
 }
 
 #app {
@@ -38,7 +41,7 @@ body {
   inset: 0;
   z-index: 10000;
   pointer-events: none;
-  fill: #fff;
+  fill: #ccc;
   mix-blend-mode: difference;
 }
 

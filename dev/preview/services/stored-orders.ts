@@ -1,5 +1,5 @@
 import { sessionSchema, type Order } from '@kilopost/domain';
-import { selectOrders } from '../../../src/store/order.selectors';
+import { selectOrder } from '../../../src/store/order.selectors';
 import { createUserStore } from '../../../src/store/user-store';
 import { keyValueStorage, tokenStorage } from './storage';
 
@@ -10,7 +10,8 @@ export async function readStoredOrders(): Promise<Order[]> {
 
   const { user } = sessionSchema.parse(JSON.parse(sessionEntry));
   const state = (await createUserStore(user.id, keyValueStorage)).getState();
-  return selectOrders(state).map(order => {
+  const orders = state.orders.ids.flatMap(orderId => selectOrder(state, orderId) ?? []);
+  return orders.map(order => {
     const lastItem = state.outbox.items.findLast(item => item.orderId === order.id);
     return { ...order, updatedAt: lastItem?.action.deviceTime ?? order.updatedAt };
   });
