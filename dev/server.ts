@@ -1,7 +1,6 @@
 import path from 'node:path';
 import { buildServer } from '../server/src/build-server';
-import { createDatabase } from '../server/src/database/connection';
-import { migrateDatabase } from '../server/src/database/migrate';
+import { openDatabase } from '../server/src/database/open-database';
 import type { Mailer } from '../server/src/modules/auth/mailer';
 import { createDiskMediaStore } from '../server/src/modules/media/media-store';
 import { listAccounts } from '../server/src/modules/users/users.repository';
@@ -22,7 +21,7 @@ interface DevServer {
 
 /** Creates, migrates and seeds the development database as needed, and starts the API on it. */
 export async function startDevServer({ port }: { port: number }): Promise<DevServer> {
-  const database = createDatabase(await ensureDevDatabase());
+  const database = await openDatabase(await ensureDevDatabase());
   const context: ServerContext = {
     database,
     mailer: consoleMailer,
@@ -30,7 +29,6 @@ export async function startDevServer({ port }: { port: number }): Promise<DevSer
     clock: systemClock,
     config: { jwtSecret: 'kilopost-development-only', logLevel: 'warn' },
   };
-  await migrateDatabase(database);
   const accounts = await listAccounts(database);
   if (accounts.length === 0) await seedDatabase(context);
 

@@ -4,8 +4,8 @@ import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { seedDatabase } from '../../dev/seed/seed-database';
 import { buildServer } from '../../server/src/build-server';
-import { createDatabase, type Database } from '../../server/src/database/connection';
-import { migrateDatabase } from '../../server/src/database/migrate';
+import type { Database } from '../../server/src/database/connection';
+import { openDatabase } from '../../server/src/database/open-database';
 import { createAccount, type NewAccount } from '../../server/src/modules/auth/accounts.service';
 import type { Mail } from '../../server/src/modules/auth/mailer';
 import { createDiskMediaStore } from '../../server/src/modules/media/media-store';
@@ -49,10 +49,8 @@ async function createTestStorage(template?: TestStorage): Promise<TestStorage> {
 }
 
 async function createTestContext(storage: TestStorage, sentMails: Mail[]): Promise<ServerContext> {
-  const database = createDatabase(storage.databaseUrl);
-  await migrateDatabase(database);
   return {
-    database,
+    database: await openDatabase(storage.databaseUrl),
     mailer: { sendMail: async mail => sentMails.push(mail) },
     mediaStore: createDiskMediaStore(storage.mediaDirectory),
     clock: systemClock,
