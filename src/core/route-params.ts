@@ -42,7 +42,9 @@ export type StackParams = {
   DispatcherTabs: NavigatorScreenParams<DispatcherTabParams> | undefined;
   OrderEditor: { mode: 'edit' | 'duplicate'; orderId: string } | undefined;
   OrderMonitor: OrderParams;
-  ExpenseReview: { expenseId: string };
+  MonitorMap: { orderId: string; stopId?: string };
+  /** With `queueFilter`, a decision opens the next pending expense that matches it. */
+  ExpenseReview: { expenseId: string; queueFilter?: { driverId: string | null } };
 
   // Both roles
   MediaViewer: { media: Photo | Signature };

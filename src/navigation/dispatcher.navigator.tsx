@@ -2,6 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DispatcherTabParams } from '../core/route-params';
+import {
+  ExpenseQueueScreen,
+  ExpenseReviewScreen,
+  usePendingExpenseCount,
+} from '../modules/expenses';
 import { MediaViewerScreen } from '../modules/media';
 import { DispatcherProfileScreen } from '../modules/profile';
 import { QueryProvider } from '../shared/query/query-provider.component';
@@ -13,9 +18,15 @@ const Tabs = createBottomTabNavigator<DispatcherTabParams>();
 function DispatcherTabs(): ReactElement {
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
+  const pendingExpenseCount = usePendingExpenseCount();
 
   return (
     <Tabs.Navigator screenOptions={tabBarOptions}>
+      <Tabs.Screen
+        name="ExpenseQueue"
+        component={ExpenseQueueScreen}
+        options={createTabOptions(t('expenses.title'), 'receipt', pendingExpenseCount)}
+      />
       <Tabs.Screen
         name="Profile"
         component={DispatcherProfileScreen}
@@ -30,6 +41,7 @@ export function DispatcherNavigator(): ReactElement {
     <QueryProvider>
       <StackNavigator>
         <StackScreen name="DispatcherTabs" component={DispatcherTabs} />
+        <StackScreen name="ExpenseReview" component={ExpenseReviewScreen} />
         <StackScreen
           name="MediaViewer"
           component={MediaViewerScreen}

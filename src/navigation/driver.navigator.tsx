@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DriverTabParams } from '../core/route-params';
+import { ExpenseDetailScreen, ExpenseFormScreen, ExpenseListScreen } from '../modules/expenses';
 import { MapScreen } from '../modules/map';
 import { MediaViewerScreen } from '../modules/media';
 import { DriverSyncProvider, SyncQueueScreen } from '../modules/outbox';
@@ -32,6 +33,13 @@ export function DriverNavigator(): ReactElement {
       <StackNavigator>
         <StackScreen name="DriverTabs" component={DriverTabs} />
         <StackScreen name="Map" component={MapScreen} />
+        <StackScreen name="ExpenseList" component={ExpenseListScreen} />
+        <StackScreen name="ExpenseDetail" component={ExpenseDetailScreen} />
+        <StackScreen
+          name="ExpenseForm"
+          component={ExpenseFormScreen}
+          options={FORM_SCREEN_OPTIONS}
+        />
         <StackScreen name="SyncQueue" component={SyncQueueScreen} />
         <StackScreen
           name="MediaViewer"

@@ -38,7 +38,6 @@ export function ReasonSheet({
   const submission = useAsyncTask(
     form.handleSubmit(async ({ reason }) => {
       await onSubmit(reason);
-      form.reset();
       onClose();
     }),
   );
