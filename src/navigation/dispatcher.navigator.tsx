@@ -3,6 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DispatcherTabParams } from '../core/route-params';
 import {
+  DispatchBoardScreen,
+  MonitorMapScreen,
+  OrderEditorScreen,
+  OrderMonitorScreen,
+} from '../modules/dispatch';
+import {
   ExpenseQueueScreen,
   ExpenseReviewScreen,
   usePendingExpenseCount,
@@ -23,6 +29,11 @@ function DispatcherTabs(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={tabBarOptions}>
       <Tabs.Screen
+        name="DispatchBoard"
+        component={DispatchBoardScreen}
+        options={createTabOptions(t('dispatch.board.tab'), 'albums')}
+      />
+      <Tabs.Screen
         name="ExpenseQueue"
         component={ExpenseQueueScreen}
         options={createTabOptions(t('expenses.title'), 'receipt', pendingExpenseCount)}
@@ -41,6 +52,13 @@ export function DispatcherNavigator(): ReactElement {
     <QueryProvider>
       <StackNavigator>
         <StackScreen name="DispatcherTabs" component={DispatcherTabs} />
+        <StackScreen
+          name="OrderEditor"
+          component={OrderEditorScreen}
+          options={FORM_SCREEN_OPTIONS}
+        />
+        <StackScreen name="OrderMonitor" component={OrderMonitorScreen} />
+        <StackScreen name="MonitorMap" component={MonitorMapScreen} />
         <StackScreen name="ExpenseReview" component={ExpenseReviewScreen} />
         <StackScreen
           name="MediaViewer"

@@ -37,6 +37,8 @@ function RouteEndpoint({ type, stop }: { type: StopType; stop: Stop | undefined 
 
 interface OrderCardProps {
   order: Order;
+  /** A line below the order code. */
+  subtitle?: string;
   /** The date, or the driver and the date. */
   detailText: string;
   detailIcon: IconName;
@@ -48,6 +50,7 @@ interface OrderCardProps {
 
 export function OrderCard({
   order,
+  subtitle,
   detailText,
   detailIcon,
   isHighlighted,
@@ -62,12 +65,19 @@ export function OrderCard({
 
   return (
     <Card isHighlighted={isHighlighted} onPress={onPress}>
-      <Row justify="space-between" isWrapping>
-        <AppText variant="bodyStrong" color="secondary">
-          {order.code}
-        </AppText>
-        <OrderStatusBadge status={order.status} />
-      </Row>
+      <View>
+        <Row justify="space-between" isWrapping>
+          <AppText variant="bodyStrong" color="secondary">
+            {order.code}
+          </AppText>
+          <OrderStatusBadge status={order.status} />
+        </Row>
+        {subtitle ? (
+          <AppText variant="detail" color="muted" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
       <View>
         <RouteEndpoint type="pickup" stop={stops.find(stop => stop.type === 'pickup')} />
         <View style={styles.connector} />
