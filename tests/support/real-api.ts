@@ -6,12 +6,19 @@ import { createLoopbackServer } from '../../dev/fakes/loopback-server';
 import { startApiProcess, type ApiProcess } from './api-process';
 import { renderApp } from './render-app';
 
-/** Runs the real API, on a database of its own, for the tests of the calling file. */
-export function setUpRealApi(): ApiCaller {
+/**
+ * Runs the real API, on a database of its own, for the tests of the calling file.
+ * A dispatcher's lists span all users, so their tests need `isResetBeforeEachTest`.
+ */
+export function setUpRealApi({ isResetBeforeEachTest = false } = {}): ApiCaller {
   const api = { baseUrl: '' };
   let apiProcess: ApiProcess;
   beforeAll(async () => {
     apiProcess = await startApiProcess();
+    api.baseUrl = apiProcess.baseUrl;
+  });
+  beforeEach(async () => {
+    if (isResetBeforeEachTest) await apiProcess.resetData();
     api.baseUrl = apiProcess.baseUrl;
   });
   afterAll(() => apiProcess.stop());
