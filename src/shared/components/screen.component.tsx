@@ -14,6 +14,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Pinned above the home bar and the keyboard. */
   footer?: ReactNode;
+  /** False leaves the footer behind the keyboard. */
+  isFooterSticky?: boolean;
   /** False for content that scrolls itself or must not move; it then has no gutter either. */
   isScrollable?: boolean;
   /** The tab bar already covers the bottom safe area. */
@@ -25,6 +27,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  isFooterSticky = true,
   isScrollable = true,
   isTab = false,
   refreshControl,
@@ -54,6 +57,7 @@ export function Screen({
       )}
       {footer ? (
         <KeyboardStickyView
+          enabled={isFooterSticky}
           offset={{ opened: insets.bottom }}
           style={[styles.footer, { paddingBottom: insets.bottom }]}
         >
