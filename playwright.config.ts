@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath } from './tests/e2e/support/chromium-path';
 import { OUTPUT_DIRECTORY } from './tests/e2e/support/run-paths';
 
 const ENGLISH_PHONE = { locale: 'en', viewport: { width: 390, height: 844 } };
@@ -16,7 +15,6 @@ export default defineConfig({
     actionTimeout: 30_000,
     deviceScaleFactor: 2,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', use: { ...ENGLISH_PHONE, deviceScaleFactor: 1 } },

@@ -4,6 +4,7 @@ import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 import { buildPreviewServer, PREVIEW_HOST } from '../../../dev/preview/preview-server';
 import { resources } from '../../../src/shared/i18n/resources';
 import { startApiProcess, type ApiProcess } from '../../support/api-process';
+import { findChromiumPath } from './chromium-path';
 import { collectConsoleProblems } from './console-problems';
 import { Phone } from './phone';
 import { BUNDLE_PATH } from './run-paths';
@@ -22,6 +23,8 @@ interface Fixtures {
 export { expect };
 
 export const test = baseTest.extend<Fixtures, { apiProcess: ApiProcess }>({
+  launchOptions: { executablePath: findChromiumPath() },
+
   apiProcess: [
     async ({}, use) => {
       const apiProcess = await startApiProcess({ isSeeded: true });

@@ -7,6 +7,7 @@ import {
   PREVIEW_URL,
   PROJECT_ROOT,
 } from '../../../dev/preview/preview-server';
+import { findChromiumPath } from './chromium-path';
 import { BUNDLE_PATH } from './run-paths';
 
 async function isPreviewRunning(): Promise<boolean> {
@@ -34,7 +35,8 @@ async function buildBundle(): Promise<string> {
 
 /** Bundles once, so that every test of a run loads the same code. Returns the teardown function. */
 export default async function setUpTestRun(): Promise<() => Promise<void>> {
-  // An unreachable PostgreSQL then ends the run with one message instead of failing every test.
+  // A missing prerequisite ends the run here, with one message, instead of failing every test.
+  findChromiumPath();
   await executeMaintenanceStatement('select 1');
 
   const bundle = (await isPreviewRunning()) ? await downloadBundle() : await buildBundle();
