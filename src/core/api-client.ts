@@ -21,6 +21,9 @@ const SESSION_REFUSAL_BY_ERROR_CODE: Partial<Record<AppErrorCode, SessionRefusal
   account_disabled: 'account_disabled',
 };
 
+/** A refresh also returns the user, so after a change of role the app opens the right screens. */
+const REFRESH_ERROR_CODES: readonly AppErrorCode[] = ['invalid_token', 'role_forbidden'];
+
 /** The client of one session. Once that has ended, every call rejects with `session_ended`. */
 export interface ApiClient extends HttpClient {
   /** Resolves null when the resource still matches `etag`. */
@@ -110,7 +113,7 @@ export function createApiClient(
       try {
         return await sendOnce({ Authorization: `Bearer ${firstToken}` });
       } catch (error) {
-        if (getErrorCode(error) !== 'invalid_token') throw error;
+        if (!REFRESH_ERROR_CODES.includes(getErrorCode(error))) throw error;
         const secondToken = await refreshAccessToken(firstToken);
         assertSessionActive();
         return sendOnce({ Authorization: `Bearer ${secondToken}` });

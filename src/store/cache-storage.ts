@@ -1,7 +1,6 @@
 import { orderSchema } from '@kilopost/domain';
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
-import { ApiError, toError } from '../core/api-error';
 import type { KeyValueStorage } from '../core/services/storage';
 import { activitySlice, type ActivityState } from './activity.slice';
 import { createOrdersState } from './orders.slice';
@@ -87,14 +86,10 @@ export function createCacheStorage(storage: KeyValueStorage, userId: string): Ca
 
     // The index names every order key at all times, so an interruption leaves no orphan key.
     writeCache: async ({ orders: { entities, ...index }, activity }) => {
-      try {
-        await removeValuesExcept([indexKey, activityKey, ...index.ids.map(getOrderKey)]);
-        await writeValue(indexKey, index);
-        for (const order of Object.values(entities)) await writeValue(getOrderKey(order.id), order);
-        await writeValue(activityKey, activity);
-      } catch (error) {
-        throw new ApiError({ code: 'storage_write_failed', message: toError(error).message });
-      }
+      await removeValuesExcept([indexKey, activityKey, ...index.ids.map(getOrderKey)]);
+      await writeValue(indexKey, index);
+      for (const order of Object.values(entities)) await writeValue(getOrderKey(order.id), order);
+      await writeValue(activityKey, activity);
     },
 
     deleteCache: async () => {

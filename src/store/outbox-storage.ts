@@ -29,14 +29,10 @@ export async function readOutbox(storage: KeyValueStorage, userId: string): Prom
   }
 }
 
-export async function writeOutbox(
+export function writeOutbox(
   storage: KeyValueStorage,
   userId: string,
   items: OutboxItem[],
 ): Promise<void> {
-  try {
-    await writePersistedState(storage, getOutboxKey(userId), { items }, OUTBOX_FORMAT_VERSION);
-  } catch (error) {
-    throw new ApiError({ code: 'storage_write_failed', message: toError(error).message });
-  }
+  return writePersistedState(storage, getOutboxKey(userId), { items }, OUTBOX_FORMAT_VERSION);
 }

@@ -64,9 +64,7 @@ function findReceipt(
 ): Photo | null {
   if (serverExpense?.receipt?.id === photoId) return serverExpense.receipt;
   const action = findPhotoAction(items, photoId);
-  if (!action) return null;
-  const { kind, actionId, deviceTime, ...fields } = action;
-  return { ...fields, remoteUrl: null };
+  return action ? { ...action, remoteUrl: null } : null;
 }
 
 function describeRefusedExpense(

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kilopost/domain';
+import { MINUTE_MS, type Order } from '@kilopost/domain';
 import { HttpStatusCode } from 'axios';
 import { ApiError, getErrorCode, type AppErrorCode } from '../core/api-error';
 import { ordersReceived } from '../store/orders.slice';
@@ -25,20 +25,28 @@ function isRefusal(error: unknown): error is ApiError {
   return isClientError || error.code === 'file_missing';
 }
 
+async function reloadOrder({ store, repository }: SyncContext, orderId: string): Promise<void> {
+  try {
+    store.dispatch(ordersReceived([await repository.fetchOrder(orderId)]));
+    await store.flushCache();
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+  }
+}
+
 async function recordRefusal(
-  { store, repository, reportError }: SyncContext,
+  context: SyncContext,
   item: OutboxItem,
   { code }: ApiError,
 ): Promise<void> {
-  await store.changeOutbox(items =>
-    failItem(items, item, code, store.getState().orders.entities[item.orderId]),
-  );
-  // A refusal usually means that the dispatcher changed the order, so the cached copy is stale.
-  repository
-    .fetchOrder(item.orderId)
-    .then(order => store.dispatch(ordersReceived([order])))
-    .then(store.flushCache)
-    .catch(reportError);
+  const { store, reportError } = context;
+  const findCachedOrder = (): Order | undefined => store.getState().orders.entities[item.orderId];
+  // A refusal usually means that the dispatcher changed the order, so it is reloaded. Without a
+  // cached copy, as after a sign-in, the reload is also needed to find the dependent items.
+  const reload = reloadOrder(context, item.orderId);
+  if (findCachedOrder()) reload.catch(reportError);
+  else await reload;
+  await store.changeOutbox(items => failItem(items, item, code, findCachedOrder()));
 }
 
 /** Resolves once `item` is acknowledged or failed on disk. Rejects when it stays queued. */

@@ -89,11 +89,12 @@ describe('refreshing', () => {
     expect(server.requestLog).toEqual(['POST /auth/refresh']);
   });
 
-  it('adopts and stores the user of the response', async () => {
-    const { server, device, session, sessionManager, apiClient } = await startSignedInDevice();
+  it('adopts and stores a changed role after role_forbidden', async () => {
+    const { server, device, sessionManager, apiClient } = await startSignedInDevice();
     server.addUser(buildUser({ role: 'dispatcher' }));
+    server.failRequests('role_forbidden');
 
-    await apiClient.refreshAccessToken(session.accessToken);
+    await apiClient.sendRequest(listRequest);
     await advanceTime();
 
     expect(sessionManager.getState()).toMatchObject({ user: { role: 'dispatcher' } });

@@ -199,7 +199,7 @@ describe('responses', () => {
 
   it.each([
     'validation_failed',
-    'role_forbidden',
+    'invalid_order_status',
     'not_found',
     'order_cancelled',
     'payload_too_large',
