@@ -72,15 +72,9 @@ function ToolbarButton({ label, onPress }: { label: string; onPress: () => void 
   );
 }
 
-export function IosDateTimePicker({
-  mode,
-  initialValue,
-  languageCode,
-  confirmLabel,
-  cancelLabel,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps): ReactElement {
+export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
+  const { mode, initialValue, languageCode, confirmLabel, cancelLabel, onConfirm, onCancel } =
+    props;
   const [value, setValue] = useState(initialValue);
   const { bottom: paddingBottom } = useSafeAreaInsets();
   const backgroundColor = PlatformColor('systemBackground');
