@@ -8,7 +8,7 @@ import {
   createNotFoundViolation,
   findOrderStatusViolation,
 } from './common-violations';
-import { findExpense, listMediaIds } from './order-queries';
+import { findExpense, isMediaIdTaken, listMediaIds } from './order-queries';
 
 const EXPENSE_ORDER_STATUSES: readonly OrderStatus[] = ['accepted', 'in_progress', 'completed'];
 const MAX_DAYS_BEFORE_PLANNED_DATE = 2;
@@ -113,10 +113,9 @@ function findReceiptIdViolation(
 ): RuleViolation | undefined {
   if (receiptPhotoId === null || receiptPhotoId === findExpense(order, expenseId)?.receiptPhotoId)
     return undefined;
-  const isIdInUse =
-    listMediaIds(order).includes(receiptPhotoId) ||
-    order.expenses.some(expense => expense.receiptPhotoId === receiptPhotoId);
-  return isIdInUse ? createIdConflictViolation(receiptPhotoId) : undefined;
+  return isMediaIdTaken(order, receiptPhotoId)
+    ? createIdConflictViolation(receiptPhotoId)
+    : undefined;
 }
 
 export function findCreateExpenseViolation(

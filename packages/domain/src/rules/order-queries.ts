@@ -55,6 +55,14 @@ export function listMediaIds(order: Order): string[] {
   return [...listPhotos(order), ...signatures].map(media => media.id);
 }
 
+/** An expense reserves its `receiptPhotoId` before that photo is added. */
+export function isMediaIdTaken(order: Order, mediaId: string): boolean {
+  return (
+    listMediaIds(order).includes(mediaId) ||
+    order.expenses.some(expense => expense.receiptPhotoId === mediaId)
+  );
+}
+
 /** Returns the only leg that the driver may start now. */
 export function findStartableLeg(order: Order): Leg | undefined {
   const nextLeg = order.legs.find(leg => leg.status !== 'completed');

@@ -13,7 +13,7 @@ import {
   findMissingStopRequirements,
   findStartableLeg,
   findStop,
-  listMediaIds,
+  isMediaIdTaken,
   listPhotos,
   listStops,
   ORDER_STATUSES_BY_TAB,
@@ -77,7 +77,7 @@ export function findStopPhotoViolation(
 ): RuleViolation | undefined {
   const stop = findCurrentStop(order);
   if (stop?.id !== action.stopId) return createUnavailableStopViolation(order, action.stopId);
-  if (listMediaIds(order).includes(action.id)) return createIdConflictViolation(action.id);
+  if (isMediaIdTaken(order, action.id)) return createIdConflictViolation(action.id);
   if (isPhotoLimitReached(stop))
     return { code: 'limit_exceeded', message: `a stop has at most ${MAX_PHOTOS_PER_STOP} photos` };
   return undefined;
@@ -113,7 +113,7 @@ export function findSignatureViolation(
       `stopId must name a delivery, received the ${stop.type} ${stop.id}`,
     );
   }
-  if (listMediaIds(order).includes(action.id)) return createIdConflictViolation(action.id);
+  if (isMediaIdTaken(order, action.id)) return createIdConflictViolation(action.id);
   return undefined;
 }
 
