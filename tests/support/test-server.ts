@@ -23,6 +23,7 @@ interface TestStorage {
 interface TestServerOptions extends Partial<Pick<ServerContext, 'clock' | 'mailer'>> {
   /** Data of which the server starts with a copy. */
   template?: TestStorage;
+  logLevel?: string;
 }
 
 export interface TestServer extends Pick<TestStorage, 'databaseUrl' | 'mediaDirectory'> {
@@ -48,27 +49,35 @@ async function createTestStorage(template?: TestStorage): Promise<TestStorage> {
   };
 }
 
-async function createTestContext(storage: TestStorage, sentMails: Mail[]): Promise<ServerContext> {
+async function createTestContext(
+  storage: TestStorage,
+  sentMails: Mail[],
+  logLevel = 'error',
+): Promise<ServerContext> {
   return {
     database: await openDatabase(storage.databaseUrl),
     mailer: { sendMail: async mail => sentMails.push(mail) },
     mediaStore: createDiskMediaStore(storage.mediaDirectory),
     clock: systemClock,
-    config: { jwtSecret: `jwt-secret-of-${storage.databaseName}`, logLevel: 'error' },
+    config: { jwtSecret: `jwt-secret-of-${storage.databaseName}`, logLevel },
   };
 }
 
 /** Gives tests in any process what an administrator and a mailbox would. */
 function addTestRoutes(server: FastifyInstance, database: Database, sentMails: Mail[]): void {
-  server.post<{ Body: NewAccount }>('/test/users', ({ body }) => createAccount(database, body));
+  const undocumented = { schema: { hide: true } };
+  server.post<{ Body: NewAccount }>('/test/users', undocumented, ({ body }) =>
+    createAccount(database, body),
+  );
   server.patch<{ Params: { id: string }; Body: Partial<Account> }>(
     '/test/users/:id',
+    undocumented,
     async ({ params, body }, reply) => {
       await updateAccount(database, params.id, body);
       return reply.status(204).send();
     },
   );
-  server.get('/test/mails', async () => sentMails);
+  server.get('/test/mails', undocumented, async () => sentMails);
 }
 
 /** Seeding takes seconds, and copying its result a fraction of one. */
@@ -83,11 +92,12 @@ export async function createSeededTemplate(): Promise<TestStorage> {
 /** Starts the real API in this process, on a free port, with its own database and media directory. */
 export async function startTestServer({
   template,
+  logLevel,
   ...overrides
 }: TestServerOptions = {}): Promise<TestServer> {
   const storage = await createTestStorage(template);
   const sentMails: Mail[] = [];
-  const context = { ...(await createTestContext(storage, sentMails)), ...overrides };
+  const context = { ...(await createTestContext(storage, sentMails, logLevel)), ...overrides };
   const server = await buildServer(context);
   addTestRoutes(server, context.database, sentMails);
   return {

@@ -26,7 +26,9 @@ export function isUniqueViolation(error: unknown): error is DatabaseError {
 
 export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
   const code = error.code ?? '';
-  if (error instanceof DatabaseError) return TRANSIENT_SQLSTATE_PATTERN.test(code);
+  // FATAL means that PostgreSQL refused or ended the connection.
+  if (error instanceof DatabaseError)
+    return error.severity === 'FATAL' || TRANSIENT_SQLSTATE_PATTERN.test(code);
   return (
     error.syscall === 'connect' ||
     NETWORK_ERROR_CODES.includes(code) ||

@@ -1,0 +1,38 @@
+/** Every route of the API, by who may call it. */
+export const ROUTES = {
+  public: [
+    'GET /health',
+    'POST /auth/login',
+    'POST /auth/change-password',
+    'POST /auth/refresh',
+    'POST /auth/logout',
+    'POST /auth/forgot-password',
+    'POST /auth/reset-password',
+  ],
+  bothRoles: ['GET /orders', 'GET /orders/{id}', 'GET /media/{id}'],
+  driver: [
+    'POST /orders/{id}/accept',
+    'POST /orders/{id}/reject',
+    'POST /legs/{id}/start',
+    'POST /checkins',
+    'POST /stops/{id}/complete',
+    'POST /media',
+    'DELETE /photos/{id}',
+    'POST /expenses',
+    'PUT /expenses/{id}',
+    'DELETE /expenses/{id}',
+  ],
+  dispatcher: [
+    'POST /orders',
+    'PUT /orders/{id}',
+    'DELETE /orders/{id}',
+    'POST /orders/{id}/assign',
+    'POST /orders/{id}/cancel',
+    'POST /expenses/{id}/approve',
+    'POST /expenses/{id}/reject',
+    'GET /expenses',
+    'GET /expenses/{id}',
+    'GET /drivers',
+    'GET /stops',
+  ],
+};
