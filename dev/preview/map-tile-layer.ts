@@ -32,6 +32,8 @@ export class TilesetLayer extends GridLayer {
 
   protected createTile({ x, y, z }: Coords): HTMLElement {
     const element = document.createElement('div');
+    // Hides the seams between tiles at a fractional zoom, as Leaflet does for its own tiles.
+    element.style.mixBlendMode = 'plus-lighter';
     for (let zoom = z; zoom >= 0; zoom--) {
       const scale = 2 ** (z - zoom);
       const tilePath = `${zoom}/${Math.floor(x / scale)}/${Math.floor(y / scale)}`;

@@ -28,6 +28,7 @@ export const colors = {
   inputBorder: '#7C8BA1',
   warningBadge: '#FEF3C7',
   brandRed: '#E5483C',
+  position: '#1E9BD7',
   // The camera and the full-screen viewer.
   darkBackground: '#000000',
   darkSurface: '#1F2937',

@@ -1,5 +1,6 @@
 import { listStops, type Coordinates, type Order, type Stop } from '@kilopost/domain';
 import type { TFunction } from 'i18next';
+import type { Position } from '../../core/services/location';
 import type { MapMarker } from '../../core/services/map-view';
 import { getStopMarker } from '../../shared/components/orders/timeline.component';
 import { colors } from '../../shared/theme';
@@ -78,17 +79,33 @@ export function buildCheckInFeatures(order: Order, t: TFunction): MapFeature[] {
 }
 
 export function buildPositionFeature(
-  { lat, lng }: Coordinates,
-  radiusM: number,
+  { lat, lng, accuracyM }: Position,
   accessibilityLabel: string,
 ): MapFeature {
   return {
     key: 'position',
     coordinates: { lat, lng },
+    radiusM: accuracyM,
+    color: colors.position,
+    view: <PointPin color={colors.position} hasHalo />,
+    accessibilityLabel,
+    zIndex: Z_INDEXES.point,
+  };
+}
+
+/** It has no halo, which would be mistaken for the radius. */
+export function buildPickedFeature(
+  coordinates: Coordinates,
+  radiusM: number,
+  t: TFunction,
+): MapFeature {
+  return {
+    key: 'picked',
+    coordinates,
     radiusM,
     color: colors.primary,
-    view: <PointPin color={colors.primary} hasHalo />,
-    accessibilityLabel,
+    view: <PointPin color={colors.brandRed} />,
+    accessibilityLabel: t('map.pickedPin'),
     zIndex: Z_INDEXES.point,
   };
 }

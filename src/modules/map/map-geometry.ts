@@ -2,7 +2,7 @@ import { computeDistanceM, toRadians, type Coordinates } from '@kilopost/domain'
 import type { MapBounds } from '../../core/services/map-view';
 
 /** A circle on the ground, such as a stop with its check-in radius. */
-export interface MapArea extends Coordinates {
+interface MapArea extends Coordinates {
   radiusM?: number;
 }
 
@@ -23,12 +23,12 @@ export interface MapScale {
 }
 
 /** The mainland with Hoàng Sa and Trường Sa. */
-export const VIETNAM_BOUNDS: MapBounds = { west: 101.5, south: 6.5, east: 117, north: 23.8 };
+const VIETNAM_BOUNDS: MapBounds = { west: 101.5, south: 6.5, east: 117, north: 23.8 };
 
 const METRES_PER_DEGREE = computeDistanceM({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 const WORLD_WIDTH_AT_ZOOM_0_PX = 256;
 /** Leaves room for the pins and the controls at the edges. */
-const FIT_MARGIN_FACTOR = 1.6;
+const FIT_MARGIN_FACTOR = 1.8;
 /** On a phone, a narrower view is past the overview's deepest tiles and would show no towns. */
 const MIN_REGION_RADIUS_M = 20_000;
 const MAX_SCALE_WIDTH_PX = 100;

@@ -14,6 +14,7 @@ import {
 } from '../../../core/services/map-view';
 import { AppText } from '../../../shared/components/app-text.component';
 import { Button } from '../../../shared/components/button.component';
+import { Column } from '../../../shared/components/layout.component';
 import { EmptyState } from '../../../shared/components/states.component';
 import { colors, spacing } from '../../../shared/theme';
 import type { MapFeature } from '../map-features';
@@ -25,7 +26,7 @@ import {
   type Viewport,
 } from '../map-geometry';
 import { getTileCoverage } from '../tile-coverage';
-import { MapCaption, ScaleBar, ZoomButtons } from './map-controls.component';
+import { ScaleBar, ZoomButtons } from './map-controls.component';
 import { toTranslucent } from './pins.component';
 
 /** The licences of the map data require this wherever it is shown. */
@@ -34,7 +35,7 @@ const ATTRIBUTION = '© OpenStreetMap contributors · GeoNames · GSHHG';
 interface BaseMapProps {
   cameraBounds: MapBounds;
   features: MapFeature[];
-  /** Without it, the map has neither zoom buttons nor a scale. */
+  /** Without it, the map has neither buttons nor a scale. */
   onCameraChange?: (bounds: MapBounds) => void;
   onPress?: MapViewProps['onPress'];
   onTilesetsLoad?: MapViewProps['onTilesetsLoad'];
@@ -142,10 +143,7 @@ export function BaseMap({
       {tilesets.length === 0 && (
         <ActivityIndicator size="large" color={colors.primary} aria-label={t('map.loading')} />
       )}
-      <View style={styles.captions}>
-        {caption}
-        {isPlainGround && <MapCaption icon="map-outline" text={t('map.noStreetMap')} />}
-      </View>
+      <View style={styles.caption}>{caption}</View>
       <View style={styles.legend}>
         {onCameraChange && <ScaleBar {...computeScale(viewport)} />}
         <AppText
@@ -154,28 +152,27 @@ export function BaseMap({
           allowFontScaling={false}
           style={styles.attribution}
         >
-          {ATTRIBUTION}
+          {isPlainGround ? t('map.noStreetMap') : ATTRIBUTION}
         </AppText>
       </View>
       {onCameraChange && (
-        <View style={styles.zoomButtons}>
+        <View style={styles.controls}>
           <ZoomButtons onZoom={handleZoom} />
+          <Column gap="md">{buttons}</Column>
         </View>
       )}
-      <View style={styles.buttons}>{buttons}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: MAP_GROUND_COLOR },
-  captions: {
+  caption: {
     position: 'absolute',
     top: spacing.md,
     left: spacing.md,
     right: 72,
     alignItems: 'flex-start',
-    gap: spacing.xs,
     pointerEvents: 'none',
   },
   // On the right, because the map SDKs draw their own logo in the bottom left corner.
@@ -194,6 +191,17 @@ const styles = StyleSheet.create({
     fontWeight: '400',
     backgroundColor: colors.card,
   },
-  zoomButtons: { position: 'absolute', top: spacing.md, right: spacing.md },
-  buttons: { position: 'absolute', right: spacing.md, bottom: 52, gap: spacing.md },
+  // One column along the right edge, and two when the map is too short for one.
+  controls: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    bottom: 52,
+    left: 0,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

@@ -9,7 +9,7 @@ import { Column, Row } from '../../../shared/components/layout.component';
 import { Notice } from '../../../shared/components/notice.component';
 import { formatCoordinates, useFormatters } from '../../../shared/formatters';
 import { sizes, spacing } from '../../../shared/theme';
-import { buildPositionFeature } from '../map-features';
+import { buildPickedFeature } from '../map-features';
 import { fitAreas, fitRegion } from '../map-geometry';
 import { roundCoordinates } from '../parse-coordinates';
 import { hasStreetTiles } from '../tile-coverage';
@@ -44,7 +44,7 @@ export function CoordinatePicker({
       <BaseMap
         cameraBounds={cameraBounds}
         onCameraChange={setCameraBounds}
-        features={value ? [buildPositionFeature(value, radiusM, t('map.pickedPin'))] : []}
+        features={value ? [buildPickedFeature(value, radiusM, t)] : []}
         onPress={coordinates => onChange(roundCoordinates(coordinates))}
         onTilesetsLoad={setTilesets}
         buttons={

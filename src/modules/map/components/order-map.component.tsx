@@ -47,7 +47,6 @@ interface OrderMapProps {
 /** Check-ins against stops, for the dispatcher. It fills its parent. */
 export function OrderMap({ order, initialStopId }: OrderMapProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
   const insets = useSafeAreaInsets();
   const camera = useOrderCamera(order, { initialStopId });
   const stop = camera.selectedStop;
@@ -64,12 +63,7 @@ export function OrderMap({ order, initialStopId }: OrderMapProps): ReactElement 
       />
       {stop && (
         <MapPanel bottomInset={insets.bottom}>
-          <StopSummary
-            order={order}
-            stop={stop}
-            camera={camera}
-            details={[t('map.radius', { radius: formatDistance(stop.radiusM) })]}
-          />
+          <StopSummary order={order} stop={stop} camera={camera} />
           <CheckInNotice checkIn={stop.checkIn} />
         </MapPanel>
       )}

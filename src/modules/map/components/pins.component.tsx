@@ -13,7 +13,7 @@ export const PROGRESS_COLORS: Record<StopMarkerProps['progress'], string> = {
 
 /** `color` is #RRGGBB. */
 export function toTranslucent(color: string): string {
-  return `${color}24`;
+  return `${color}1F`;
 }
 
 interface StopPinProps extends StopMarkerProps {

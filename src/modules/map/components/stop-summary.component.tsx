@@ -1,28 +1,44 @@
-import { listStops, type Order, type Stop } from '@kilopost/domain';
+import {
+  computeDistanceM,
+  listStops,
+  type Coordinates,
+  type Order,
+  type Stop,
+} from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../shared/components/app-text.component';
 import { IconButton } from '../../../shared/components/button.component';
+import { Icon } from '../../../shared/components/icon.component';
 import { Column, Row } from '../../../shared/components/layout.component';
 import { getStopMarker } from '../../../shared/components/orders/timeline.component';
-import { colors, spacing, tones } from '../../../shared/theme';
+import { Touchable } from '../../../shared/components/touchable.component';
+import { useFormatters } from '../../../shared/formatters';
+import { colors, radii, spacing, tones } from '../../../shared/theme';
 import type { OrderCamera } from '../use-order-camera';
 import { StopPin } from './pins.component';
 
 interface StopSummaryProps {
   order: Order;
   stop: Stop;
-  /** Shown after the stop's type. */
-  details: string[];
+  driverPosition?: Coordinates | null;
   camera: OrderCamera;
 }
 
 /** The selected stop, with buttons that reach every other stop without a tap on the map. */
-export function StopSummary({ order, stop, details, camera }: StopSummaryProps): ReactElement {
+export function StopSummary({
+  order,
+  stop,
+  driverPosition,
+  camera,
+}: StopSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   const stops = listStops(order);
   const { stopNumber, progress } = getStopMarker(order, stop);
+  const type = t(`common.stopType.${stop.type}`);
+  const distance = driverPosition && formatDistance(computeDistanceM(driverPosition, stop));
 
   function goToAdjacentStop(step: number): void {
     const adjacentStop = stops[(stopNumber - 1 + step + stops.length) % stops.length];
@@ -59,16 +75,22 @@ export function StopSummary({ order, stop, details, camera }: StopSummaryProps):
             {stop.name}
           </AppText>
           <AppText variant="detail" color="muted">
-            {[t(`common.stopType.${stop.type}`), ...details].join(' · ')}
+            {distance ? t('map.typeAndDistance', { type, distance }) : type}
+          </AppText>
+          <AppText variant="detail" color="muted">
+            {t('map.radius', { radius: formatDistance(stop.radiusM) })}
           </AppText>
         </Column>
-        <IconButton
-          icon="scan-circle-outline"
-          color="primary"
-          accessibilityLabel={t('map.showRadius')}
+        <Touchable
+          aria-label={t('map.showRadius')}
           onPress={() => camera.showRadius(stop)}
           style={styles.radiusButton}
-        />
+        >
+          <Icon name="scan-outline" color="primary" />
+          <AppText variant="badge" color="primary">
+            {t('map.radiusButton')}
+          </AppText>
+        </Touchable>
       </Row>
     </>
   );
@@ -81,7 +103,12 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  // Room for two lines of details, so that the map keeps its size from stop to stop.
-  stop: { minHeight: 58 },
-  radiusButton: { backgroundColor: tones.primary.surface },
+  stop: { marginBottom: spacing.xs },
+  radiusButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.notice,
+    backgroundColor: tones.primary.surface,
+  },
 });

@@ -7,8 +7,6 @@ export const map = {
   loading: 'Preparing the map',
   loadFailedTitle: "Couldn't open the map",
   loadFailedMessage: 'Check that this phone has free storage, then try again.',
-  orderMissingTitle: 'This order is no longer available',
-  orderMissingMessage: 'Go back to see your current orders.',
 
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
@@ -24,8 +22,9 @@ export const map = {
   stopOfCount: 'Stop {{stopNumber}} of {{stopCount}} · {{progress}}',
   stopPin: 'Stop {{stopNumber}}, {{name}}, {{progress}}',
   progress: { completed: 'Completed', current: 'Current', upcoming: 'Not started' },
-  distanceAway: '{{distance}} away',
-  radius: 'check in within {{radius}}',
+  typeAndDistance: '{{type}} · {{distance}} away',
+  radius: 'Check in within {{radius}}',
+  radiusButton: 'Radius',
 
   myPosition: 'My position',
   positionTime: 'Your position at {{time}}',

@@ -9,8 +9,6 @@ export const map: typeof english = {
   loading: 'Đang chuẩn bị bản đồ',
   loadFailedTitle: 'Không mở được bản đồ',
   loadFailedMessage: 'Hãy kiểm tra điện thoại còn bộ nhớ trống rồi thử lại.',
-  orderMissingTitle: 'Lệnh này không còn nữa',
-  orderMissingMessage: 'Hãy quay lại để xem các lệnh hiện tại.',
 
   zoomIn: 'Phóng to',
   zoomOut: 'Thu nhỏ',
@@ -26,8 +24,9 @@ export const map: typeof english = {
   stopOfCount: 'Điểm {{stopNumber}}/{{stopCount}} · {{progress}}',
   stopPin: 'Điểm {{stopNumber}}, {{name}}, {{progress}}',
   progress: { completed: 'Hoàn thành', current: 'Hiện tại', upcoming: 'Chưa bắt đầu' },
-  distanceAway: 'cách {{distance}}',
-  radius: 'check-in trong vòng {{radius}}',
+  typeAndDistance: '{{type}} · cách {{distance}}',
+  radius: 'Check-in trong vòng {{radius}}',
+  radiusButton: 'Bán kính',
 
   myPosition: 'Vị trí của tôi',
   positionTime: 'Vị trí của bạn lúc {{time}}',

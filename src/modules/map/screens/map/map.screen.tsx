@@ -1,4 +1,4 @@
-import { computeDistanceM, type Order, type Stop } from '@kilopost/domain';
+import type { Order } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { Button } from '../../../../shared/components/button.component';
 import { Header } from '../../../../shared/components/header.component';
 import { Column, Row } from '../../../../shared/components/layout.component';
 import { Notice } from '../../../../shared/components/notice.component';
-import { EmptyState } from '../../../../shared/components/states.component';
+import { OrderMissingScreen } from '../../../../shared/components/orders/order-missing.component';
 import { useFormatters } from '../../../../shared/formatters';
 import { selectOrder, useAppSelector } from '../../../outbox';
 import { BaseMap } from '../../components/base-map.component';
@@ -25,7 +25,7 @@ interface DriverMapProps {
 
 function DriverMap({ order, onOpenStop }: DriverMapProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatShortTime } = useFormatters();
+  const { formatShortTime } = useFormatters();
   const insets = useSafeAreaInsets();
   const { camera, position, positionFailure, ...viewModel } = useMapViewModel(order);
   const stop = camera.selectedStop;
@@ -36,15 +36,8 @@ function DriverMap({ order, onOpenStop }: DriverMapProps): ReactElement {
   const features = [
     ...buildStopFeatures(order, t, camera),
     ...buildCheckInFeatures(order, t),
-    ...(position ? [buildPositionFeature(position, position.accuracyM, positionText)] : []),
+    ...(position ? [buildPositionFeature(position, positionText)] : []),
   ];
-
-  function listDetails(selectedStop: Stop): string[] {
-    const radius = t('map.radius', { radius: formatDistance(selectedStop.radiusM) });
-    if (!position) return [radius];
-    const distance = formatDistance(computeDistanceM(position, selectedStop));
-    return [t('map.distanceAway', { distance }), radius];
-  }
 
   return (
     <Column isFlexible>
@@ -71,7 +64,7 @@ function DriverMap({ order, onOpenStop }: DriverMapProps): ReactElement {
       />
       {stop && (
         <MapPanel bottomInset={insets.bottom}>
-          <StopSummary order={order} stop={stop} camera={camera} details={listDetails(stop)} />
+          <StopSummary order={order} stop={stop} camera={camera} driverPosition={position} />
           {positionFailure && (
             <Notice
               tone="warning"
@@ -98,21 +91,14 @@ export function MapScreen({ navigation, route }: ScreenProps<'Map'>): ReactEleme
   const { t } = useTranslation();
   const { orderId } = route.params;
   const order = useAppSelector(state => selectOrder(state, orderId));
+  if (!order) return <OrderMissingScreen />;
   return (
     <Column isFlexible>
-      <Header title={t('map.title')} subtitle={order?.code} />
-      {order ? (
-        <DriverMap
-          order={order}
-          onOpenStop={stopId => navigation.navigate('Stop', { orderId, stopId })}
-        />
-      ) : (
-        <EmptyState
-          icon="map-outline"
-          title={t('map.orderMissingTitle')}
-          message={t('map.orderMissingMessage')}
-        />
-      )}
+      <Header title={t('map.title')} subtitle={order.code} />
+      <DriverMap
+        order={order}
+        onOpenStop={stopId => navigation.navigate('Stop', { orderId, stopId })}
+      />
     </Column>
   );
 }

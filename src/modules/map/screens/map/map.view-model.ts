@@ -1,22 +1,25 @@
 import { computeDistanceM, type Order } from '@kilopost/domain';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDeviceServices } from '../../../../core/device-services.context';
 import type { Position } from '../../../../core/services/location';
 import { useAsyncTask } from '../../../../shared/hooks/use-async-task';
+import { useIsForeground } from '../../../../shared/hooks/use-is-foreground';
+import { readFreshPosition } from '../../../../shared/location/read-fresh-position';
+import { useLocationAccess } from '../../../../shared/location/use-location-access';
 import { selectLastPosition, useAppSelector } from '../../../outbox';
 import { fitAreas, fitRegion } from '../../map-geometry';
 import { useOrderCamera, type OrderCamera } from '../../use-order-camera';
 
-const POSITION_TIMEOUT_MS = 20_000;
-/** Within this distance of the stop, the driver wants to see its radius and not the towns. */
+/** Within this distance of the stop, the driver needs to see its radius and not the towns. */
 const APPROACH_DISTANCE_M = 2000;
 
-type AccessFailure = 'denied' | 'services_off';
+type ReadStatus = 'idle' | 'blocked' | 'reading' | 'no_fix';
+type PositionFailure = 'denied' | 'services_off' | 'no_fix';
 
 interface MapViewModel {
   camera: OrderCamera;
   position: Position | null;
-  positionFailure: AccessFailure | 'no_fix' | null;
+  positionFailure: PositionFailure | null;
   isReadingPosition: boolean;
   readMyPosition: () => void;
   /** Opens the setting that blocks the position, or tries again when no setting does. */
@@ -24,44 +27,54 @@ interface MapViewModel {
 }
 
 export function useMapViewModel(order: Order): MapViewModel {
-  const { location, permissions } = useDeviceServices();
+  const { location } = useDeviceServices();
+  const { access, requestAccess, openSettings } = useLocationAccess();
+  const isForeground = useIsForeground();
   const lastPosition = useAppSelector(selectLastPosition);
   // Only in this screen's state: the app promises that "My position" is neither stored nor sent.
   const [myPosition, setMyPosition] = useState<Position | null>(null);
-  const [accessFailure, setAccessFailure] = useState<AccessFailure | null>(null);
+  const [readStatus, setReadStatus] = useState<ReadStatus>('idle');
 
   const isMyPositionNewer =
     myPosition && myPosition.timestampMs >= (lastPosition?.timestampMs ?? 0);
   const position = isMyPositionNewer ? myPosition : lastPosition;
   const camera = useOrderCamera(order, { driverPosition: position });
 
-  const positionTask = useAsyncTask(async () => {
-    const access = await permissions.requestLocationAccess();
-    const isBlocked = access === 'denied' || access === 'services_off';
-    setAccessFailure(isBlocked ? access : null);
-    if (isBlocked) return;
+  const { runTask: readMyPosition } = useAsyncTask(async () => {
+    const isAllowed = ['granted', 'approximate'].includes(await requestAccess());
+    setReadStatus(isAllowed ? 'reading' : 'blocked');
+  });
 
-    const newPosition = await location.readPosition(POSITION_TIMEOUT_MS);
-    setMyPosition(newPosition);
+  const handleReadResult = useEffectEvent((newPosition: Position | null) => {
+    setReadStatus(newPosition ? 'idle' : 'no_fix');
     const stop = camera.selectedStop;
-    if (!stop) return;
+    if (!newPosition || !stop) return;
+    setMyPosition(newPosition);
     const isNearStop = computeDistanceM(newPosition, stop) <= APPROACH_DISTANCE_M;
     camera.moveCamera(isNearStop ? fitAreas([stop, newPosition]) : fitRegion([stop, newPosition]));
   });
 
-  const resolveTask = useAsyncTask(async () => {
-    setAccessFailure(null);
-    if (accessFailure === 'denied') await permissions.openAppSettings();
-    else if (accessFailure === 'services_off') await permissions.openLocationSettings();
-    else await positionTask.runTask();
-  });
+  useEffect(() => {
+    if (readStatus !== 'reading' || !isForeground) return;
+    const controller = new AbortController();
+    void readFreshPosition(location, controller.signal).then(newPosition => {
+      if (!controller.signal.aborted) handleReadResult(newPosition);
+    });
+    return () => controller.abort();
+  }, [readStatus, isForeground, location]);
+
+  function findPositionFailure(): PositionFailure | null {
+    if (readStatus === 'blocked' && (access === 'denied' || access === 'services_off'))
+      return access;
+    return readStatus === 'no_fix' ? 'no_fix' : null;
+  }
 
   return {
     camera,
     position,
-    positionFailure: accessFailure ?? (positionTask.error ? 'no_fix' : null),
-    isReadingPosition: positionTask.isRunning,
-    readMyPosition: positionTask.runTask,
-    resolvePositionFailure: resolveTask.runTask,
+    positionFailure: findPositionFailure(),
+    isReadingPosition: readStatus === 'reading',
+    readMyPosition,
+    resolvePositionFailure: readStatus === 'no_fix' ? readMyPosition : openSettings,
   };
 }
