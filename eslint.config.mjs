@@ -53,6 +53,8 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      // Playwright requires an object pattern as the first parameter of a fixture.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'max-lines': ['error', 300],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-empty-object-type': [

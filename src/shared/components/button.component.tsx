@@ -76,7 +76,7 @@ export function Button({
       <AppText variant={isCompact ? 'bodyStrong' : 'rowTitle'} color={color} align="center">
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}
+      {trailingIcon && !isLoading && <Icon name={trailingIcon} size={iconSize} color={color} />}
     </Touchable>
   );
 }

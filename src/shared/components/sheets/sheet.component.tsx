@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.chipBorder,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });
