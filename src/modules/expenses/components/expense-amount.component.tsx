@@ -26,7 +26,7 @@ export function ExpenseAmount({
       color={isRejected ? 'muted' : color}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={isRejected && styles.rejected}
+      style={[styles.amount, isRejected && styles.rejected]}
     >
       {formatMoney(amount)}
     </AppText>
@@ -34,5 +34,7 @@ export function ExpenseAmount({
 }
 
 const styles = StyleSheet.create({
+  // A fixed line height does not shrink with the font, so it can keep the text from ever fitting.
+  amount: { lineHeight: undefined },
   rejected: { textDecorationLine: 'line-through' },
 });

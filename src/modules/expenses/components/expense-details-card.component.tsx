@@ -16,7 +16,7 @@ function FreeTextRow({ label, text }: { label: string; text: string }): ReactEle
   return (
     <Column gap="xs" style={styles.paragraph}>
       <AppText color="secondary">{label}</AppText>
-      <AppText variant="bodyStrong">{text}</AppText>
+      <AppText>{text}</AppText>
     </Column>
   );
 }

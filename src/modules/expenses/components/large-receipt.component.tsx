@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { MediaThumbnail } from '../../../shared/components/media/media-thumbnail.component';
 
 /** Leaves room for the amount and one notice on a small phone. */
-const WINDOW_HEIGHT_FRACTION = 0.4;
+const WINDOW_HEIGHT_FRACTION = 1 / 3;
 
 export function LargeReceipt({ receipt }: { receipt: Photo }): ReactElement {
   const { height } = useWindowDimensions();

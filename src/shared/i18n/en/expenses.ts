@@ -9,14 +9,6 @@ export const expenses = {
   reviewedBy: { approved: 'Approved by', rejected: 'Rejected by' },
   locked: 'This expense can no longer be changed.',
   savedOffline: 'Saved on this phone. It will be sent when you have signal.',
-  missingTitle: {
-    order: 'This order is no longer on this phone',
-    expense: 'This expense is no longer on the order',
-  },
-  missingMessage: {
-    order: 'Go back and open it again from your orders.',
-    expense: 'Go back to the list. If it could not be sent, it is shown there with the reason.',
-  },
   receipt: {
     label: 'Receipt',
     none: 'No receipt',
@@ -39,7 +31,7 @@ export const expenses = {
     sectionDetail: 'Not in the total',
     badge: 'Failed',
     title: {
-      createExpense: 'Your company has not received this expense',
+      createExpense: 'Not received by your company',
       updateExpense: 'Your change was not saved',
       deleteExpense: 'This expense was not deleted',
     },
@@ -50,7 +42,7 @@ export const expenses = {
       deleteExpense: 'Discard your request to delete?',
     },
     discardExpenseMessage:
-      "{{expense}} and its receipt will be deleted from this phone and won't reach your company.",
+      "{{expense}}, will be deleted from this phone and won't reach your company.",
     discardChangeMessage: 'The expense stays as your company has it.',
     discarded: 'Discarded',
   },
@@ -88,9 +80,12 @@ export const expenses = {
     edit: 'Edit',
     delete: 'Delete',
     deleteTitle: 'Delete this expense?',
-    deleteMessage: "{{expense}} will be removed from this order. This can't be undone.",
+    deleteMessage: "{{expense}}, will be removed from this order. This can't be undone.",
     deleteConfirm: 'Delete expense',
     deleted: 'Expense deleted',
+    missingTitle: 'This expense is no longer on the order',
+    missingMessage:
+      'Go back to the list. If it could not be sent, it is shown there with the reason.',
   },
   queue: {
     total: { pending: 'Total to review', approved: 'Total approved', rejected: 'Total rejected' },
@@ -129,8 +124,8 @@ export const expenses = {
     rejectConfirm: 'Reject expense',
     rejected: 'Rejected {{amount}}',
     changedTitle: 'The driver changed this expense',
-    amountChangedMessage: 'It was {{previousAmount}} and is now {{amount}}. It is still pending.',
-    detailsChangedMessage: 'The amount is the same. Check the details; it is still pending.',
+    amountChangedMessage: 'It was {{previousAmount}} and is now {{amount}}.',
+    detailsChangedMessage: 'The amount is the same. Check the other details.',
     deletedTitle: 'The driver deleted this expense',
     deletedMessage: 'It no longer needs a review.',
     next: 'Next expense',

@@ -11,14 +11,6 @@ export const expenses: typeof english = {
   reviewedBy: { approved: 'Người duyệt', rejected: 'Người từ chối' },
   locked: 'Không thể sửa khoản chi này nữa.',
   savedOffline: 'Đã lưu trên điện thoại. Sẽ gửi khi có sóng.',
-  missingTitle: {
-    order: 'Lệnh này không còn trên điện thoại',
-    expense: 'Khoản chi này không còn trong lệnh',
-  },
-  missingMessage: {
-    order: 'Hãy quay lại và mở lại từ danh sách lệnh.',
-    expense: 'Hãy quay lại danh sách. Nếu gửi lỗi, khoản chi sẽ hiện ở đó kèm lý do.',
-  },
   receipt: {
     label: 'Biên lai',
     none: 'Không có biên lai',
@@ -41,7 +33,7 @@ export const expenses: typeof english = {
     sectionDetail: 'Không tính vào tổng',
     badge: 'Bị lỗi',
     title: {
-      createExpense: 'Công ty chưa nhận được khoản chi này',
+      createExpense: 'Công ty chưa nhận được',
       updateExpense: 'Thay đổi của bạn không được lưu',
       deleteExpense: 'Không xóa được khoản chi này',
     },
@@ -52,7 +44,7 @@ export const expenses: typeof english = {
       deleteExpense: 'Bỏ yêu cầu xóa?',
     },
     discardExpenseMessage:
-      'Khoản {{expense}} và biên lai sẽ bị xóa khỏi điện thoại này và không được gửi về công ty.',
+      'Khoản {{expense}} sẽ bị xóa khỏi điện thoại này và không được gửi về công ty.',
     discardChangeMessage: 'Khoản chi giữ nguyên như công ty đã nhận.',
     discarded: 'Đã xóa bỏ',
   },
@@ -93,6 +85,8 @@ export const expenses: typeof english = {
     deleteMessage: 'Khoản {{expense}} sẽ bị xóa khỏi lệnh này và không khôi phục được.',
     deleteConfirm: 'Xóa khoản chi',
     deleted: 'Đã xóa khoản chi',
+    missingTitle: 'Khoản chi này không còn trong lệnh',
+    missingMessage: 'Hãy quay lại danh sách. Nếu gửi lỗi, khoản chi sẽ hiện ở đó kèm lý do.',
   },
   queue: {
     total: { pending: 'Tổng chờ duyệt', approved: 'Tổng đã duyệt', rejected: 'Tổng bị từ chối' },
@@ -131,8 +125,8 @@ export const expenses: typeof english = {
     rejectConfirm: 'Từ chối khoản chi',
     rejected: 'Đã từ chối {{amount}}',
     changedTitle: 'Tài xế vừa sửa khoản chi này',
-    amountChangedMessage: 'Trước là {{previousAmount}}, nay là {{amount}}. Vẫn đang chờ duyệt.',
-    detailsChangedMessage: 'Số tiền không đổi. Hãy xem lại chi tiết; khoản chi vẫn đang chờ duyệt.',
+    amountChangedMessage: 'Trước là {{previousAmount}}, nay là {{amount}}.',
+    detailsChangedMessage: 'Số tiền không đổi. Hãy xem lại các chi tiết khác.',
     deletedTitle: 'Tài xế đã xóa khoản chi này',
     deletedMessage: 'Không cần duyệt khoản này nữa.',
     next: 'Khoản tiếp theo',

@@ -9,14 +9,14 @@ import { Header } from '../../../../shared/components/header.component';
 import { IconCircle } from '../../../../shared/components/icon.component';
 import { Row } from '../../../../shared/components/layout.component';
 import { Notice } from '../../../../shared/components/notice.component';
+import { OrderMissingScreen } from '../../../../shared/components/orders/order-missing.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { SectionLabel } from '../../../../shared/components/section-label.component';
-import { ErrorNotice } from '../../../../shared/components/states.component';
+import { EmptyState, ErrorNotice } from '../../../../shared/components/states.component';
 import { selectOrder, useAppSelector } from '../../../outbox';
 import { ExpenseDetailsCard } from '../../components/expense-details-card.component';
 import { ExpenseStatusBadge } from '../../components/expense-status-badge.component';
 import { LargeReceipt } from '../../components/large-receipt.component';
-import { MissingRecordScreen } from '../../components/missing-record-screen.component';
 import { LockNotice } from '../../components/review-notices.component';
 import { getMissingReceiptReason } from '../../describe-expense';
 import { useExpenseDetailViewModel } from './expense-detail.view-model';
@@ -49,11 +49,26 @@ function PendingNotice({ isEditable, isUnsynced }: PendingNoticeProps): ReactEle
   );
 }
 
+/** Replaces an expense that the server refused while it was open. */
+function ExpenseMissingScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t('expenses.title')} />}>
+      <EmptyState
+        icon="receipt-outline"
+        tone="neutral"
+        title={t('expenses.detail.missingTitle')}
+        message={t('expenses.detail.missingMessage')}
+      />
+    </Screen>
+  );
+}
+
 function ExpenseDetail({ order, expenseId }: { order: Order; expenseId: string }): ReactElement {
   const { t } = useTranslation();
   const viewModel = useExpenseDetailViewModel(order, expenseId);
   const { expense, isEditable, isUnsynced, deletion } = viewModel;
-  if (!expense) return <MissingRecordScreen record="expense" />;
+  if (!expense) return <ExpenseMissingScreen />;
 
   const footer = isEditable && (
     <>
@@ -114,6 +129,6 @@ function ExpenseDetail({ order, expenseId }: { order: Order; expenseId: string }
 export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>): ReactElement {
   const { orderId, expenseId } = route.params;
   const order = useAppSelector(state => selectOrder(state, orderId));
-  if (!order) return <MissingRecordScreen record="order" />;
+  if (!order) return <OrderMissingScreen />;
   return <ExpenseDetail order={order} expenseId={expenseId} />;
 }

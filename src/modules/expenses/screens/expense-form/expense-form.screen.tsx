@@ -10,10 +10,10 @@ import { TextField } from '../../../../shared/components/form/text-field.compone
 import { Header } from '../../../../shared/components/header.component';
 import { Column } from '../../../../shared/components/layout.component';
 import { Notice } from '../../../../shared/components/notice.component';
+import { OrderMissingScreen } from '../../../../shared/components/orders/order-missing.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { ErrorNotice } from '../../../../shared/components/states.component';
 import { selectOrder, useAppSelector, useDriverSync } from '../../../outbox';
-import { MissingRecordScreen } from '../../components/missing-record-screen.component';
 import { AmountField } from './amount-field.component';
 import { useExpenseFormViewModel } from './expense-form.view-model';
 import { ReceiptField } from './receipt-field.component';
@@ -89,6 +89,6 @@ function ExpenseForm({ order, expenseId }: { order: Order; expenseId?: string })
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactElement {
   const { orderId, expenseId } = route.params;
   const order = useAppSelector(state => selectOrder(state, orderId));
-  if (!order) return <MissingRecordScreen record="order" />;
+  if (!order) return <OrderMissingScreen />;
   return <ExpenseForm order={order} expenseId={expenseId} />;
 }

@@ -7,13 +7,13 @@ import { Button } from '../../../../shared/components/button.component';
 import { ListCard } from '../../../../shared/components/card.component';
 import { Header } from '../../../../shared/components/header.component';
 import { Notice } from '../../../../shared/components/notice.component';
+import { OrderMissingScreen } from '../../../../shared/components/orders/order-missing.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { SectionLabel } from '../../../../shared/components/section-label.component';
 import { EmptyState } from '../../../../shared/components/states.component';
 import { useFormatters } from '../../../../shared/formatters';
 import { useRefreshControl } from '../../../../shared/hooks/use-refresh-control';
 import { OrderFailureNotice, selectOrder, useAppSelector } from '../../../outbox';
-import { MissingRecordScreen } from '../../components/missing-record-screen.component';
 import { OrderTotalCard } from '../../components/order-total-card.component';
 import { DriverExpenseRow } from './driver-expense-row.component';
 import { useExpenseListViewModel } from './expense-list.view-model';
@@ -87,5 +87,5 @@ function ExpenseList({ order }: { order: Order }): ReactElement {
 
 export function ExpenseListScreen({ route }: ScreenProps<'ExpenseList'>): ReactElement {
   const order = useAppSelector(state => selectOrder(state, route.params.orderId));
-  return order ? <ExpenseList order={order} /> : <MissingRecordScreen record="order" />;
+  return order ? <ExpenseList order={order} /> : <OrderMissingScreen />;
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../../shared/components/badge.component';
 import { Button } from '../../../../shared/components/button.component';
 import { Card } from '../../../../shared/components/card.component';
@@ -62,13 +63,13 @@ export function RefusedExpenseCard({
         message={t(`errors.${failureCode}`)}
       />
       <ErrorNotice error={discard.error} />
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <Button
           label={t('common.discard')}
           accessibilityLabel={`${t('common.discard')} ${description}`}
           variant="dangerOutline"
           isCompact
-          isFlexible={!canCorrect}
+          style={styles.button}
           onPress={discard.runTask}
         />
         {canCorrect && (
@@ -76,7 +77,7 @@ export function RefusedExpenseCard({
             label={t('expenses.refused.correct')}
             accessibilityLabel={`${t('expenses.refused.correct')} ${description}`}
             isCompact
-            isFlexible
+            style={styles.button}
             onPress={() => navigation.navigate('ExpenseForm', { orderId, expenseId })}
           />
         )}
@@ -84,3 +85,7 @@ export function RefusedExpenseCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});
