@@ -1,5 +1,6 @@
 import { DISPATCHER_LOGIN, DRIVER_LOGIN } from '../../dev/seed/test-logins';
 import { expect, test } from '../e2e/support/fixtures';
+import { fetchSeededOrder, TripSteps } from '../e2e/support/trip-steps';
 
 test.describe('driver profile', () => {
   test.beforeEach(async ({ phone, t }) => {
@@ -32,6 +33,23 @@ test.describe('driver profile', () => {
     await expect(phone.getByText(t('profile.signOutMessage'))).toBeVisible();
     await phone.captureScreenshot('profile-sign-out');
   });
+});
+
+test('driver profile with an unsynced item', async ({ phone, t, api }) => {
+  const trip = new TripSteps(phone, t);
+  await phone.signIn(DRIVER_LOGIN);
+  await phone.openTab(t('orders.tab.new'));
+  await trip.openOrder(await fetchSeededOrder(api, 'Điện máy Sao Mai'));
+  await phone.updateSettings({ isAirplaneModeOn: true });
+  await trip.acceptOrder();
+  await expect(phone.getButton(t('orders.startLeg', { legNumber: 1 }))).toBeVisible();
+  await phone.restartApp();
+  await phone.openTab(t('profile.title'));
+  await phone.captureScreenshot('profile-unsynced');
+
+  await phone.pressButton(t('profile.signOut'));
+  await expect(phone.getByText(t('profile.unsyncedWarning', { count: 1 }))).toBeVisible();
+  await phone.captureScreenshot('profile-unsynced-sign-out');
 });
 
 test('dispatcher profile', async ({ phone, t }) => {

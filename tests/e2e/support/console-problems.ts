@@ -6,6 +6,8 @@ const IGNORED_MESSAGE_PATTERNS = [
   /^Failed to load resource/,
   /^props\.pointerEvents is deprecated/,
   /^Animated: `useNativeDriver` is not supported/,
+  // The bottom sheet's findNodeHandle.web.ts warns when a sheet unmounts.
+  /^could not find scrollable ref/,
 ];
 
 /** Returns a list that receives the errors, warnings and uncaught exceptions of every page. */
