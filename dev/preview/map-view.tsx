@@ -76,6 +76,8 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
       fadeAnimation: false,
       zoomControl: false,
       attributionControl: false,
+      // Draws the masks beyond the view, so that a drag uncovers no hidden tiles.
+      renderer: Leaflet.svg({ padding: 1 }),
     });
     newMap.on('click', event => handlePress(event));
     newMap.on('moveend', () => handleVisibleBoundsChange(getVisibleBounds(newMap)));

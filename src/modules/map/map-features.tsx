@@ -5,15 +5,13 @@ import type { MapMarker } from '../../core/services/map-view';
 import { getStopMarker } from '../../shared/components/orders/timeline.component';
 import { colors } from '../../shared/theme';
 import { PointPin, PROGRESS_COLORS, StopPin } from './components/pins.component';
-import type { PixelOffset } from './map-geometry';
-import { computePinOffsets } from './pin-offsets';
 
 /** A pin and the circle around it. */
 export interface MapFeature extends MapMarker {
   radiusM: number;
   color: string;
-  /** Moves the pin, but not the circle. */
-  pinOffset?: PixelOffset;
+  /** The pin, but not the circle, moves aside where another such pin would cover it. */
+  isSpreadable?: boolean;
 }
 
 const Z_INDEXES = { point: 1, completed: 2, upcoming: 3, current: 4, selected: 5 };
@@ -30,9 +28,7 @@ export function buildStopFeatures(
   t: TFunction,
   selection?: StopSelection,
 ): MapFeature[] {
-  const stops = listStops(order);
-  const pinOffsets = computePinOffsets(stops);
-  return stops.map((stop, index) => {
+  return listStops(order).map(stop => {
     const { stopNumber, progress } = getStopMarker(order, stop);
     const isSelected = stop.id === selection?.selectedStop?.id;
     const pinProps = {
@@ -44,7 +40,7 @@ export function buildStopFeatures(
     return {
       key: JSON.stringify(pinProps),
       coordinates: { lat: stop.lat, lng: stop.lng },
-      pinOffset: pinOffsets[index],
+      isSpreadable: true,
       radiusM: stop.radiusM,
       color: PROGRESS_COLORS[progress],
       view: <StopPin {...pinProps} />,

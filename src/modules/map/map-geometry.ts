@@ -12,7 +12,7 @@ export interface Viewport {
 }
 
 /** Rightwards and downwards. */
-export interface PixelOffset {
+interface PixelOffset {
   x: number;
   y: number;
 }
@@ -28,7 +28,7 @@ const VIETNAM_BOUNDS: MapBounds = { west: 101.5, south: 6.5, east: 117, north: 2
 const METRES_PER_DEGREE = computeDistanceM({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 const WORLD_WIDTH_AT_ZOOM_0_PX = 256;
 /** Leaves room for the pins and the controls at the edges. */
-const FIT_MARGIN_FACTOR = 1.8;
+const FIT_MARGIN_FACTOR = 1.9;
 /** On a phone, a narrower view is past the overview's deepest tiles and would show no towns. */
 const MIN_REGION_RADIUS_M = 20_000;
 const MAX_SCALE_WIDTH_PX = 100;
@@ -94,6 +94,10 @@ function getDegreesPerPixel({ bounds, widthPx }: Viewport): Coordinates {
   return { lat: lng * Math.cos(toRadians(getCenter(bounds).lat)), lng };
 }
 
+export function getMetresPerPixel(viewport: Viewport): number {
+  return getDegreesPerPixel(viewport).lat * METRES_PER_DEGREE;
+}
+
 /** Apple's map reports no zoom, so it is derived from the visible longitudes. */
 export function computeZoom(viewport: Viewport): number {
   return Math.log2(360 / WORLD_WIDTH_AT_ZOOM_0_PX / getDegreesPerPixel(viewport).lng);
@@ -113,7 +117,7 @@ export function offsetByPixels(
 
 /** Returns the longest distance of 1, 2 or 5 times a power of ten that fits the scale bar. */
 export function computeScale(viewport: Viewport): MapScale {
-  const metresPerPixel = getDegreesPerPixel(viewport).lat * METRES_PER_DEGREE;
+  const metresPerPixel = getMetresPerPixel(viewport);
   const maxDistanceM = metresPerPixel * MAX_SCALE_WIDTH_PX;
   const powerOfTen = 10 ** Math.floor(Math.log10(maxDistanceM));
   const multiple = [5, 2].find(candidate => candidate * powerOfTen <= maxDistanceM) ?? 1;

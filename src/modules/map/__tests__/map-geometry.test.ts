@@ -1,7 +1,6 @@
 import { buildViewport, HANOI_COORDINATES } from '../../../../tests/builders/map.builders';
 import { offsetNorth, STOP_COORDINATES } from '../../../../tests/builders/order.builders';
 import { computeScale, containsPoint, fitAreas, fitRegion } from '../map-geometry';
-import { computePinOffsets } from '../pin-offsets';
 import { getTileCoverage } from '../tile-coverage';
 
 describe('fitAreas', () => {
@@ -44,27 +43,5 @@ describe('computeScale', () => {
     const scale = computeScale(buildViewport({ lat: 60, lng: 106 }, 10));
 
     expect(scale).toEqual({ distanceM: 5000, widthPx: expect.closeTo(65.5, 1) });
-  });
-});
-
-describe('computePinOffsets', () => {
-  it('puts two stops at one site side by side, and leaves a stop elsewhere in place', () => {
-    const offsets = computePinOffsets([
-      STOP_COORDINATES,
-      HANOI_COORDINATES,
-      offsetNorth(STOP_COORDINATES, 10),
-    ]);
-
-    expect(offsets).toEqual([
-      { x: -19, y: 0 },
-      { x: 0, y: 0 },
-      { x: 19, y: 0 },
-    ]);
-  });
-
-  it('gives each of 20 stops at one site its own position', () => {
-    const offsets = computePinOffsets(Array(20).fill(STOP_COORDINATES));
-
-    expect(new Set(offsets.map(({ x, y }) => `${x},${y}`)).size).toBe(20);
   });
 });

@@ -18,13 +18,8 @@ import { Column } from '../../../shared/components/layout.component';
 import { EmptyState } from '../../../shared/components/states.component';
 import { colors, spacing } from '../../../shared/theme';
 import type { MapFeature } from '../map-features';
-import {
-  computeScale,
-  computeZoom,
-  offsetByPixels,
-  scaleBounds,
-  type Viewport,
-} from '../map-geometry';
+import { computeScale, computeZoom, scaleBounds, type Viewport } from '../map-geometry';
+import { spreadPins } from '../spread-pins';
 import { getTileCoverage } from '../tile-coverage';
 import { ScaleBar, ZoomButtons } from './map-controls.component';
 import { toTranslucent } from './pins.component';
@@ -45,9 +40,10 @@ interface BaseMapProps {
   caption?: ReactNode;
 }
 
-function toMarker(feature: MapFeature, viewport: Viewport): MapMarker {
-  const { coordinates, pinOffset = { x: 0, y: 0 } } = feature;
-  return { ...feature, coordinates: offsetByPixels(coordinates, pinOffset, viewport) };
+function listMarkers(features: MapFeature[], viewport: Viewport): MapMarker[] {
+  const spreadablePins = features.filter(feature => feature.isSpreadable);
+  const fixedPins = features.filter(feature => !feature.isSpreadable);
+  return [...spreadPins(spreadablePins, viewport), ...fixedPins];
 }
 
 /** The stops of one site share a circle, since translucent fills would add up. */
@@ -132,7 +128,7 @@ export function BaseMap({
     >
       <MapView
         cameraBounds={cameraBounds}
-        markers={features.map(feature => toMarker(feature, viewport))}
+        markers={listMarkers(features, viewport)}
         circles={listCircles(features)}
         masks={masks}
         onPress={onPress}

@@ -35,7 +35,7 @@ export function OrderMapPreview({ order, onPress }: OrderMapPreviewProps): React
 
 const styles = StyleSheet.create({
   card: {
-    height: 168,
+    height: 184,
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,
