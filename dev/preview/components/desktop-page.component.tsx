@@ -15,7 +15,9 @@ export function DesktopPage(): ReactElement {
   return (
     <main className="desktop-page">
       {/* In an iframe, window dimensions and modals have the size of the phone's screen. */}
-      <iframe className="phone-frame" title="Phone" src="/" style={screenSize} />
+      <div className="phone-frame">
+        <iframe title="Phone" src="/" style={screenSize} />
+      </div>
       <aside>
         <header>
           <img src="/icon.svg" alt="" />

@@ -9,17 +9,23 @@
   background: linear-gradient(160deg, #eef3f8, #d3dde8);
 }
 
-/* A short window shortens the screen instead of scaling it, so text stays sharp. */
-#root .phone-frame {
-  box-sizing: content-box;
-  min-height: 560px;
-  max-height: calc(100vh - 56px);
-  border: 11px solid #10151d;
+.phone-frame {
+  padding: 11px;
   border-radius: 44px;
-  background: #fff;
+  background: #10151d;
   box-shadow:
     0 0 0 2px #566173,
     0 24px 56px #0f172a4d;
+}
+
+/* A short window shortens the screen instead of scaling it, so text stays sharp. */
+.phone-frame iframe {
+  display: block;
+  min-height: 560px;
+  max-height: calc(100vh - 56px);
+  border: 0;
+  background: #fff;
+  clip-path: inset(0 round 33px);
 }
 
 .desktop-page aside {

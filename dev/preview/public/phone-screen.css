@@ -9,6 +9,10 @@ body {
   font-size: 14px;
 }
 
+#root {
+  isolation: isolate;
+}
+
 #root * {
   box-sizing: border-box;
 }
