@@ -8,7 +8,8 @@ export type ImageSize = (typeof IMAGE_SIZES)[number];
 export interface MediaStore {
   /** Resolves once both sizes would survive a power failure. */
   saveImage(fileName: string, image: Image): Promise<void>;
-  readImage(fileName: string, size: ImageSize): Promise<Buffer>;
+  /** Resolves to undefined when the file is missing, as after a concurrent delete. */
+  readImage(fileName: string, size: ImageSize): Promise<Buffer | undefined>;
   deleteImage(fileName: string): Promise<void>;
 }
 
@@ -20,6 +21,10 @@ async function flushDirectory(directory: string): Promise<void> {
   } finally {
     await handle.close();
   }
+}
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
 }
 
 export function createDiskMediaStore(mediaDirectory: string): MediaStore {
@@ -45,7 +50,7 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
       if (process.platform !== 'win32')
         await Promise.all([flushDirectory(subdirectory), flushDirectory(mediaDirectory)]);
     },
-    readImage: (fileName, size) => readFile(getFilePath(fileName, size)),
+    readImage: (fileName, size) => readFile(getFilePath(fileName, size)).catch(ignoreMissingFile),
     async deleteImage(fileName) {
       await Promise.all(IMAGE_SIZES.map(size => rm(getFilePath(fileName, size), { force: true })));
     },

@@ -68,6 +68,7 @@ export const mediaRoutes: FastifyPluginAsyncZod<ServerContext> = async (server, 
       if (!media || !canAccessOrder(user, media)) throwNotFound('media', params.id);
 
       const content = await context.mediaStore.readImage(media.fileName, query.size ?? 'original');
+      if (!content) throwNotFound('the file of media', params.id);
       return reply
         .type(`image/${media.format}`)
         .header('cache-control', IMAGE_CACHE_CONTROL)

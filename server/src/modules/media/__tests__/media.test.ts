@@ -82,6 +82,15 @@ describe('download', () => {
     expect(headers.get('cache-control')).toContain('private, immutable');
   });
 
+  it('answers 404 when the file is missing', async () => {
+    const { remoteUrl } = await uploadPhoto(driver, TEST_JPEG, { stopId });
+    const [originalFile] = await listNewFiles();
+
+    await api.context.mediaStore.deleteImage(originalFile.replace('original-', ''));
+
+    expect((await sendRawRequest(driver, remoteUrl)).status).toBe(404);
+  });
+
   it('returns an upright thumbnail of a rotated photo', async () => {
     const jpeg = await createNoiseImage(800, 600)
       .withMetadata({ orientation: 6 })
