@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, FLOATING_SHADOW, radii, spacing } from '../theme';
+import { colors, FLOATING_SHADOW, radii, sizes, spacing } from '../theme';
 import { AppText } from './app-text.component';
 import { Icon, type IconName } from './icon.component';
 import { Row } from './layout.component';
 
+/** Clears a screen's main action, and so also the tab bar. */
+const BOTTOM_OFFSET = sizes.control + 3 * spacing.md;
 const VISIBILITY_TIME_MS = { success: 2500, error: 5000 };
 
 function renderToast(icon: IconName, backgroundColor: string, message?: string): ReactElement {
@@ -32,17 +34,18 @@ export function showToast(message: string, type: 'success' | 'error' = 'success'
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
 }
 
 const styles = StyleSheet.create({
-  // The side margins leave the header's buttons uncovered.
   toast: {
-    marginHorizontal: 52,
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     boxShadow: FLOATING_SHADOW,
-    alignSelf: 'stretch',
+    pointerEvents: 'none',
   },
 });
