@@ -7,7 +7,7 @@ import {
   signIn,
   type ApiSession,
 } from '../../dev/api-client';
-import { createUser } from '../support/api-accounts';
+import { createDispatcher, createUser } from '../support/api-accounts';
 import { createAssignedOrder } from '../support/api-orders';
 import type { TestServer } from '../support/test-server';
 import { assertTripInvariants } from './invariants';
@@ -27,13 +27,14 @@ interface Simulation {
   drivers: SimulatedDriver[];
 }
 
-async function startSimulation(dispatcher: ApiSession, { trips }: Scenario): Promise<Simulation> {
-  const network = new FaultyNetwork(dispatcher.baseUrl);
+async function startSimulation(api: TestServer, { trips }: Scenario): Promise<Simulation> {
+  const dispatcher = await createDispatcher(api);
+  const network = new FaultyNetwork(api.baseUrl);
   const phone = new SimulatedPhone(network);
   const drivers: SimulatedDriver[] = [];
   for (const trip of trips) {
-    const account = await createUser(dispatcher);
-    const session = await signIn(dispatcher, account);
+    const account = await createUser(api);
+    const session = await signIn(api, account);
     const { order } = await createAssignedOrder({ dispatcher, driver: session }, trip);
     drivers.push(new SimulatedDriver(account, order, phone));
     await phone.storage.services.tokenStorage.writeEntry(JSON.stringify(session));
@@ -116,13 +117,9 @@ async function finishTrip(simulation: Simulation, driverIndex: number): Promise<
   await restartAndDrain(simulation);
 }
 
-export async function runScenario(
-  api: TestServer,
-  dispatcher: ApiSession,
-  scenario: Scenario,
-): Promise<void> {
-  const simulation = await startSimulation(dispatcher, scenario);
-  const { phone, drivers } = simulation;
+export async function runScenario(api: TestServer, scenario: Scenario): Promise<void> {
+  const simulation = await startSimulation(api, scenario);
+  const { dispatcher, phone, drivers } = simulation;
   for (const step of scenario.steps) await runStep(simulation, step);
   for (const [driverIndex, driver] of drivers.entries()) {
     await finishTrip(simulation, driverIndex);

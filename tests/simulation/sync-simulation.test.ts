@@ -1,6 +1,5 @@
 import { afterAll, it } from 'vitest';
 import { z } from 'zod';
-import { createDispatcher } from '../support/api-accounts';
 import { startTestServer } from '../support/test-server';
 import { assertServerHasNoOrphanFile } from './invariants';
 import { runScenario } from './run-scenario';
@@ -19,10 +18,9 @@ const seeds = Array.from(
 
 const api = await startTestServer();
 afterAll(api.stop);
-const dispatcher = await createDispatcher(api);
 
 it.each(seeds)('loses and duplicates nothing with seed %i', seed =>
-  runScenario(api, dispatcher, generateScenario(seed)),
+  runScenario(api, generateScenario(seed)),
 );
 
 it('leaves no orphan file on the server', () => assertServerHasNoOrphanFile(api));
