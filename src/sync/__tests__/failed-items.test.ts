@@ -9,6 +9,7 @@ import {
   buildOrderInProgress,
   buildPhoto,
   buildSignature,
+  buildUser,
 } from '../../../tests/builders/order.builders';
 import {
   buildExpenseWithReceipt,
@@ -19,6 +20,7 @@ import {
   advanceTime,
   installFakeClock,
   listWriteRequests,
+  signInUser,
   startOfflinePhone,
   startPhone,
 } from '../../../tests/support/sync-phone';
@@ -99,6 +101,27 @@ it('sends the receipt of a refused edit with a later edit that keeps it', async 
   await phone.saveActions(order.id, edit, receipt, edit);
 
   expect(phone.server.getOrder(order.id).expenses[0].receipt?.id).toBe(receipt.id);
+});
+
+it('finds the dependent items of a refusal that arrives before the order list', async () => {
+  const expense = buildAction('createExpense', { orderId: order.id });
+  const phone = await startOfflinePhone([order]);
+  await phone.saveActions(
+    order.id,
+    expense,
+    buildAction('updateExpense', { expenseId: expense.id }),
+  );
+  await phone.signOut();
+  phone.device.setAirplaneMode(false);
+  phone.server.failRequests('timeout', { route: 'GET /orders' });
+  phone.server.failRequests('spent_at_out_of_range', { route: 'POST /expenses' });
+
+  const signedInPhone = await signInUser(phone, buildUser());
+
+  expect(signedInPhone.describeItems()).toEqual([
+    'createExpense spent_at_out_of_range',
+    'updateExpense earlier_item_failed',
+  ]);
 });
 
 describe('Retry', () => {

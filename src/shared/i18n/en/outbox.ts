@@ -22,6 +22,7 @@ export const outbox = {
     cancelled:
       'Order was cancelled. Your company has not received these. Show them to your dispatcher before you discard them.',
     correctable: 'Open the expenses of this order to correct and resend.',
+    skipped: 'Tap Retry later. If the server still fails, tell your company.',
     retryable: 'Fix the cause shown below, then tap Retry to send them again.',
     final: "These can't be sent again. They stay on this phone until you discard them.",
   },

@@ -25,6 +25,7 @@ export const outbox: typeof english = {
     cancelled:
       'Lệnh đã bị hủy. Công ty chưa nhận được các mục này. Hãy đưa điều phối viên xem trước khi xóa bỏ.',
     correctable: 'Hãy mở chi phí của lệnh này để sửa và gửi lại.',
+    skipped: 'Hãy bấm Thử lại sau. Nếu máy chủ vẫn lỗi, hãy báo cho công ty.',
     retryable: 'Hãy xử lý nguyên nhân bên dưới rồi bấm Thử lại để gửi lại.',
     final: 'Các mục này không thể gửi lại. Chúng vẫn ở trên điện thoại cho đến khi bạn xóa bỏ.',
   },

@@ -46,6 +46,7 @@ function listExpenseLines(t: TFunction, expense: ExpenseValues | undefined): Opt
 function listLines(t: TFunction, action: DriverAction, order: Order | undefined): OptionalLine[] {
   const { formatDistance, formatNumber } = createFormatters(t);
   const stop = order && 'stopId' in action ? findStop(order, action.stopId) : undefined;
+  const expense = order && 'expenseId' in action ? findExpense(order, action.expenseId) : undefined;
 
   switch (action.kind) {
     case 'acceptOrder':
@@ -62,7 +63,7 @@ function listLines(t: TFunction, action: DriverAction, order: Order | undefined)
       return [stop.name, t('outbox.distanceFromStop', { distance }), action.note];
     }
     case 'addPhoto':
-      return [stop?.name, action.caption];
+      return [stop?.name, action.caption, ...listExpenseLines(t, expense)];
     case 'saveSignature': {
       const { recipientName, quantity } = action;
       return [
@@ -78,7 +79,7 @@ function listLines(t: TFunction, action: DriverAction, order: Order | undefined)
     case 'updateExpense':
       return listExpenseLines(t, action);
     case 'deleteExpense':
-      return listExpenseLines(t, order && findExpense(order, action.expenseId));
+      return listExpenseLines(t, expense);
   }
 }
 

@@ -18,8 +18,10 @@ interface FailedOrderHeaderProps {
 function chooseAdvice(
   items: FailedItem[],
   canCorrect: boolean,
-): 'cancelled' | 'correctable' | 'retryable' | 'final' {
+): 'cancelled' | 'correctable' | 'skipped' | 'retryable' | 'final' {
   if (items.some(item => item.failureCode === 'order_cancelled')) return 'cancelled';
+  if (items.some(item => item.failureCode === 'skipped_by_driver' && canRetryItem(item)))
+    return 'skipped';
   if (canCorrect) return 'correctable';
   return items.some(canRetryItem) ? 'retryable' : 'final';
 }
@@ -37,16 +39,16 @@ export function FailedOrderHeader({
     selectRefusedExpenses(state, orderId).some(expense => expense.canCorrect),
   );
   const canRetry = items.some(canRetryItem);
-  const hasSeveralItems = items.length > 1;
+  const advice = chooseAdvice(items, canCorrect);
 
   return (
     <Column gap="sm">
       <Notice
         tone="danger"
         title={t('outbox.orderFailedCount', { orderCode, count: items.length })}
-        message={t(`outbox.advice.${chooseAdvice(items, canCorrect)}`)}
+        message={t(`outbox.advice.${advice}`)}
       />
-      {canCorrect && (
+      {advice === 'correctable' && (
         <Button
           label={t('outbox.openExpenses')}
           icon="receipt-outline"
@@ -54,29 +56,23 @@ export function FailedOrderHeader({
           onPress={() => navigation.navigate('ExpenseList', { orderId })}
         />
       )}
-      {(canRetry || hasSeveralItems) && (
-        <Row>
-          {hasSeveralItems && (
-            <Button
-              label={t('outbox.discardAll')}
-              variant="dangerOutline"
-              isCompact
-              isFlexible
-              onPress={() => commands.discardItems(items.map(item => item.id))}
-            />
-          )}
-          {canRetry && (
-            <Button
-              label={t('common.retry')}
-              accessibilityLabel={t('outbox.retryOrder', { orderCode })}
-              icon="refresh"
-              variant={canCorrect ? 'outline' : 'primary'}
-              isCompact
-              isFlexible
-              onPress={() => commands.retryOrder(orderId)}
-            />
-          )}
-        </Row>
+      {canRetry && (
+        <Button
+          label={t('common.retry')}
+          accessibilityLabel={t('outbox.retryOrder', { orderCode })}
+          icon="refresh"
+          variant={advice === 'correctable' ? 'outline' : 'primary'}
+          isCompact
+          onPress={() => commands.retryOrder(orderId)}
+        />
+      )}
+      {!canRetry && items.length > 1 && (
+        <Button
+          label={t('outbox.discardAll')}
+          variant="dangerOutline"
+          isCompact
+          onPress={() => commands.discardItems(items.map(item => item.id))}
+        />
       )}
     </Column>
   );
