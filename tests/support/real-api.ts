@@ -1,5 +1,5 @@
 import { sessionSchema } from '@kilopost/domain';
-import { cleanup, screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 import type { ApiCaller, ApiSession } from '../../dev/api-client';
 import { createFakeDeviceServices } from '../../dev/fakes/fake-device-services';
 import { createLoopbackServer } from '../../dev/fakes/loopback-server';
@@ -34,7 +34,7 @@ export async function openSignedOutPhone(api: ApiCaller) {
 
 /** Closes the app that is on screen, and opens it on a new phone where `session` is signed in. */
 export async function openPhone(session: ApiSession) {
-  cleanup();
+  await cleanupAsync();
   const device = createFakeDeviceServices(createLoopbackServer(session.baseUrl));
   device.storeSession(sessionSchema.parse(session));
   await renderApp(device);
