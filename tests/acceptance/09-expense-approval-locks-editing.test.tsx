@@ -5,7 +5,7 @@ import { openExpense, openExpenseList } from '../support/expense-steps';
 import { openPhone, setUpRealApi } from '../support/real-api';
 import { openTab, pressButton } from '../support/render-app';
 
-const api = setUpRealApi();
+const api = setUpRealApi({ isResetBeforeEachTest: true });
 
 async function createOrderWithToll() {
   const testOrder = await createAcceptedOrder(await createTestUsers(api));

@@ -78,7 +78,7 @@ export const expenses: typeof english = {
   },
   detail: {
     awaitingReview: 'Đang chờ điều phối viên duyệt.',
-    editable: 'Bạn có thể sửa hoặc xóa khi chưa có kết quả.',
+    editable: 'Bạn vẫn có thể sửa hoặc xóa.',
     edit: 'Sửa',
     delete: 'Xóa',
     deleteTitle: 'Xóa khoản chi này?',
