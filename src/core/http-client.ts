@@ -77,7 +77,7 @@ export async function transmitJson(
   }
 }
 
-/** Resolves for every HTTP status. A slow upload may take any time, but a stalled one is aborted. */
+/** Resolves for every HTTP status. A slow upload may take any time; a stalled one is aborted. */
 export async function transmitFile(
   { apiBaseUrl, fileUploader }: HttpServices,
   { path, metadataJson, filePath, contentType, onProgress }: FileRequest<unknown>,

@@ -11,7 +11,7 @@ import {
 } from '@kilopost/domain';
 import { z } from 'zod';
 
-/** Built from the API's request schemas, so the phone never queues a body that the server refuses. */
+/** Built from the API's request schemas, so the phone never queues an invalid body. */
 export const driverActionSchema: z.ZodType<DriverAction> = z.discriminatedUnion('kind', [
   actionInputSchema.extend({ kind: z.literal('acceptOrder'), orderId: idSchema }),
   rejectOrderInputSchema.extend({ kind: z.literal('rejectOrder'), orderId: idSchema }),

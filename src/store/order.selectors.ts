@@ -24,7 +24,7 @@ const selectQueuedActionsByOrderId = createSelector(
   },
 );
 
-// Each action is its own argument, so the result keeps its identity when other orders' items change.
+// Each action is its own argument, so the result is reused when other orders' items change.
 const getProjectedOrder = weakMapMemoize(
   (serverOrder: Order, ...actions: DriverAction[]) => projectOrder(serverOrder, actions).order,
 );

@@ -6,7 +6,7 @@ import { outboxItemSchema, type OutboxItem } from './outbox-item';
 import { OUTBOX_FORMAT_VERSION, OUTBOX_MIGRATIONS } from './outbox-migrations';
 import { readPersistedState, writePersistedState } from './persisted-state';
 
-// After a downgrade, rewriting a newer format would drop the fields that this release does not know.
+// After a downgrade, rewriting a newer format would drop the fields unknown to this release.
 const knownFormatSchema = z.looseObject({
   _persist: z.object({ version: z.int().max(OUTBOX_FORMAT_VERSION), rehydrated: z.boolean() }),
 });

@@ -17,18 +17,18 @@ export function readPersistedState(
   return getStoredState({ key, storage });
 }
 
-/** Resolves once `state` is on disk with its format `version`. Rejects with `storage_write_failed`. */
+/** Resolves once `state` is on disk. Rejects with `storage_write_failed`. */
 export function writePersistedState(
   storage: KeyValueStorage,
   key: string,
   state: object,
-  version: number,
+  formatVersion: number,
 ): Promise<void> {
   return new Promise<void>((resolve, reject) => {
     const setItem: KeyValueStorage['setItem'] = (storageKey, value) =>
       storage.setItem(storageKey, value).then(resolve, reject);
     const persistoid = createPersistoid({ key, storage: { ...storage, setItem } });
-    persistoid.update({ ...state, _persist: { version, rehydrated: true } });
+    persistoid.update({ ...state, _persist: { version: formatVersion, rehydrated: true } });
     void persistoid.flush();
   }).catch(throwWriteError);
 }

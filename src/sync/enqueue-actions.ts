@@ -25,7 +25,7 @@ import { markSupersededItems, removeItems } from './outbox-failures';
 type ActionKind = DriverAction['kind'];
 
 /** An action as a screen describes it. Saving adds `actionId` and `deviceTime`. */
-export type DriverActionDraftOf<Kind extends ActionKind> = Kind extends ActionKind
+type DriverActionDraftOf<Kind extends ActionKind> = Kind extends ActionKind
   ? Omit<DriverActionOf<Kind>, keyof ActionInput>
   : never;
 export type DriverActionDraft = DriverActionDraftOf<ActionKind>;

@@ -10,7 +10,7 @@ import {
 import { failItem, removeItems, requeueFailedItems } from './outbox-failures';
 import type { OutboxWorker } from './outbox-worker';
 
-/** Each command resolves once its change is on disk, or rejects with an ApiError and changes nothing. */
+/** Each command resolves once its change is on disk, or rejects and changes nothing. */
 export interface OutboxCommands {
   /** A new receipt directly follows its expense in `drafts`. */
   saveActions: (orderId: string, drafts: DriverActionDraft[]) => Promise<void>;

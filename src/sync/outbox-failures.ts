@@ -27,7 +27,7 @@ function getSupersessionKey(action: DriverAction): string {
   }
 }
 
-/** Marks each failed item that a later queued item replaces, so that a retry cannot undo that one. */
+/** Marks each failed item that a later queued item replaces, so a retry cannot undo that one. */
 export function markSupersededItems(items: OutboxItem[]): OutboxItem[] {
   const lastQueuedIndexByKey = new Map<string, number>();
   items.forEach((item, index) => {

@@ -11,7 +11,7 @@ import { recordServerContact, type SyncContext } from './sync-context';
 const INITIAL_BACKOFF_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS];
 const MAX_BACKOFF_DELAY_MS = 10 * MINUTE_MS;
 
-/** Both send methods resolve when the queue is empty or a backoff delay begins, and never reject. */
+/** The send methods resolve when the queue is empty or a backoff begins, and never reject. */
 export interface OutboxWorker {
   /** Does not shorten a backoff delay. */
   sendQueuedItems: () => Promise<void>;

@@ -22,7 +22,7 @@ export interface ExternalLinks {
   openUrl: (url: string) => Promise<void>;
 }
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** Returns the ISO 639-1 code of the phone's language. */
   getLanguageCode: () => string;
 }

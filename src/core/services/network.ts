@@ -10,7 +10,7 @@ export interface UploadRequest {
   signal: AbortSignal;
 }
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number;
   bodyText: string;
 }

@@ -15,7 +15,7 @@ export {
 } from '../../store/outbox.selectors';
 export type { ExpenseValues, RefusedExpense } from '../../store/refused-expenses';
 export { selectIsOffline } from '../../store/sync-status.slice';
-export type { DriverActionDraft, DriverActionDraftOf } from '../../sync/enqueue-actions';
+export type { DriverActionDraft } from '../../sync/enqueue-actions';
 export { OrderFailureNotice } from './components/failure-notice.component';
 export { SyncBanner } from './components/sync-banner.component';
 export { SyncSummaryCard } from './components/sync-summary-card.component';

@@ -8,7 +8,7 @@ import {
   buildUser,
 } from '../../../tests/builders/order.builders';
 import { installFakeClock, signInUser } from '../../../tests/support/sync-phone';
-// What release 1.0 left on a phone, with every kind of action. Never regenerate it: add a migration.
+// What release 1.0 stores, with every kind of action. Never regenerate it: add a migration.
 import version1 from './fixtures/outbox-version-1.json';
 
 installFakeClock();
