@@ -8,7 +8,7 @@ export interface Clock {
 
 export const systemClock: Clock = { getCurrentTime: () => new Date() };
 
-export interface ServerConfig {
+interface ServerConfig {
   jwtSecret: string;
   logLevel: string;
   /** Whether to trust X-Forwarded-For, or the proxy addresses from which to trust it. */

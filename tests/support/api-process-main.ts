@@ -5,6 +5,7 @@ import { createSeededTemplate, startTestServer } from './test-server';
 async function main(): Promise<void> {
   // The channel also closes when the parent is killed, so no database is left behind.
   const resetRequests = on(process, 'message', { close: ['disconnect'] });
+  process.once('SIGINT', () => process.connected && process.disconnect());
   const template = process.argv.includes('--seed') ? await createSeededTemplate() : undefined;
   while (process.connected) {
     const server = await startTestServer({ template });

@@ -5,6 +5,9 @@ import type { Tables } from './tables';
 /** Shorter than the app's request timeout, so that overload is answered with a 503. */
 const CONNECTION_TIMEOUT_MS = 5000;
 
+/** After this time PostgreSQL releases the order locks of an instance whose host has failed. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
 /** The connection pool, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
@@ -28,6 +31,7 @@ export function createDatabase(databaseUrl: string): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
   });

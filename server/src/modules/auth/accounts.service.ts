@@ -17,12 +17,12 @@ export async function createAccount(
   return insertAccount(database, { ...fields, passwordHash: await hashPassword(password) });
 }
 
-/** Sets the password, ends the user's sessions, revokes a reset code and lifts a lockout. */
+/** Also ends the user's sessions, revokes a reset code and lifts a lockout. Returns the new hash. */
 export async function replacePassword(
   database: Database,
   { id, username }: Pick<User, 'id' | 'username'>,
   { password, isPasswordTemporary }: Pick<NewAccount, 'password' | 'isPasswordTemporary'>,
-): Promise<void> {
+): Promise<string> {
   const passwordHash = await hashPassword(password);
   await database.transaction().execute(async transaction => {
     await updateAccount(transaction, id, { passwordHash, isPasswordTemporary });
@@ -30,4 +30,5 @@ export async function replacePassword(
     await deleteResetCode(transaction, id);
     await deleteAttemptCounter(transaction, { kind: 'wrong_password', username });
   });
+  return passwordHash;
 }

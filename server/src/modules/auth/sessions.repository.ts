@@ -1,19 +1,22 @@
 import type { User } from '@kilopost/domain';
-import type { Insertable } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import type { Tables } from '../../database/tables';
-import { USER_COLUMNS } from '../users/users.repository';
+import { USER_COLUMNS, type Account } from '../users/users.repository';
 
+/** Returns the session's id, or undefined when the password has changed since `account` was read. */
 export async function insertSession(
   database: Database,
-  session: Insertable<Tables['sessions']>,
-): Promise<string> {
-  const { id } = await database
-    .insertInto('sessions')
-    .values(session)
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+  account: Account,
+  { refreshTokenHash, expiresAt }: { refreshTokenHash: string; expiresAt: string },
+): Promise<string | undefined> {
+  const { rows } = await sql<{ id: string }>`
+    insert into sessions (user_id, refresh_token_hash, expires_at)
+    select id, ${refreshTokenHash}, ${expiresAt} from users
+    where id = ${account.id} and password_hash = ${account.passwordHash}
+    for share
+    returning id
+  `.execute(database);
+  return rows[0]?.id;
 }
 
 export function findSessionUser(database: Database, sessionId: string): Promise<User | undefined> {

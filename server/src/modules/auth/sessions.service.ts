@@ -29,6 +29,10 @@ export function assertUserIsActive(user: User): void {
   if (!user.active) throw new ApiError({ code: 'account_disabled', message: 'Account disabled' });
 }
 
+function throwInvalidCredentials(): never {
+  throw new ApiError({ code: 'invalid_credentials', message: 'username or password is wrong' });
+}
+
 function getSessionExpiry(currentTime: Date): string {
   return new Date(currentTime.getTime() + SESSION_LIFETIME_MS).toISOString();
 }
@@ -51,7 +55,7 @@ async function verifyCredentials(
   const counterKey = { kind: 'wrong_password', username } as const;
   if (!account || !isCorrect) {
     await consumeAttempt(context, counterKey);
-    throw new ApiError({ code: 'invalid_credentials', message: 'username or password is wrong' });
+    throwInvalidCredentials();
   }
   await assertAttemptsRemain(context, counterKey);
   assertUserIsActive(account);
@@ -63,11 +67,11 @@ async function startSession(
   account: Account,
 ): Promise<ActiveSession> {
   const refreshToken = randomBytes(REFRESH_TOKEN_BYTES).toString('base64url');
-  const sessionId = await insertSession(database, {
-    userId: account.id,
+  const sessionId = await insertSession(database, account, {
     refreshTokenHash: computeSha256(refreshToken),
     expiresAt: getSessionExpiry(clock.getCurrentTime()),
   });
+  if (!sessionId) throwInvalidCredentials();
   // Parsing removes the password hash and the other private columns.
   return { sessionId, refreshToken, user: userSchema.parse(account) };
 }
@@ -92,11 +96,11 @@ export async function changePassword(
     const message = 'newPassword must differ from currentPassword';
     throw new ApiError(createFieldViolation('validation_failed', 'newPassword', message));
   }
-  await replacePassword(context.database, account, {
+  const passwordHash = await replacePassword(context.database, account, {
     password: newPassword,
     isPasswordTemporary: false,
   });
-  return startSession(context, account);
+  return startSession(context, { ...account, passwordHash });
 }
 
 /** The refresh token is not rotated, because a lost response would then sign the driver out. */

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Image } from './decode-image';
 
 export const IMAGE_SIZES = ['original', 'thumbnail'] as const;
-export type ImageSize = (typeof IMAGE_SIZES)[number];
+type ImageSize = (typeof IMAGE_SIZES)[number];
 
 export interface MediaStore {
   /** Resolves once both sizes would survive a power failure. */

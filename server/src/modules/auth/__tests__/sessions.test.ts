@@ -11,6 +11,8 @@ import {
   updateUser,
   type ApiSession,
 } from '../../../__tests__/support';
+import { holdLock } from '../../../__tests__/support/database-locks';
+import { updateAccount } from '../../users/users.repository';
 
 const api = await startTestServer();
 afterAll(api.stop);
@@ -84,6 +86,18 @@ describe('sign-in', () => {
     const { username } = await createUser(api, { active: false });
 
     await expect(signIn(api, { username, password })).rejects.toMatchObject(refusal);
+  });
+
+  it('fails when the password is replaced between its check and the new session', async () => {
+    const account = await createUser(api);
+    const lock = await holdLock(api.databaseUrl, 'lock table attempt_counters');
+    const outcome = signIn(api, account).catch(error => error);
+    await lock.waitForBlockedRequests(1);
+
+    await updateAccount(api.context.database, account.id, { passwordHash: 'replaced' });
+    await lock.releaseLock();
+
+    expect(await outcome).toMatchObject(INVALID_CREDENTIALS);
   });
 
   it('stores an argon2id password hash and no refresh token', async () => {
