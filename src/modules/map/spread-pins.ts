@@ -1,8 +1,8 @@
 import { computeDistanceM, type Coordinates } from '@kilopost/domain';
 import { getMetresPerPixel, offsetByPixels, type Viewport } from './map-geometry';
 
-/** Any closer, and one pin hides the number of the other. */
-const MIN_PIN_DISTANCE_PX = 16;
+/** Any closer, and one pin hides the number or the badges of the other. */
+const MIN_PIN_DISTANCE_PX = 28;
 const GRID_SPACING_PX = 38;
 
 /** Arranges pins that would cover each other in a grid, so that each can be seen and tapped. */
@@ -16,7 +16,9 @@ export function spreadPins<Pin extends { coordinates: Coordinates }>(
     pins.findIndex(other => computeDistanceM(pin.coordinates, other.coordinates) <= minDistanceM),
   );
   return pins.map((pin, pinIndex) => {
-    const group = pins.filter((_other, index) => groupIds[index] === groupIds[pinIndex]);
+    const group = pins
+      .filter((_other, index) => groupIds[index] === groupIds[pinIndex])
+      .sort((first, second) => first.coordinates.lng - second.coordinates.lng);
     const columnCount = Math.ceil(Math.sqrt(group.length));
     const rowCount = Math.ceil(group.length / columnCount);
     const columnIndex = group.indexOf(pin) % columnCount;

@@ -1,21 +1,20 @@
-import { toVietnamTime } from '@kilopost/domain';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceServices } from '../../core/device-services.context';
 import type { CameraHandle, CameraViewProps } from '../../core/services/views';
-import { AppText } from '../components/app-text.component';
-import { Button, IconButton } from '../components/button.component';
+import { IconButton } from '../components/button.component';
 import { DarkScreen } from '../components/dark-screen.component';
-import { Icon } from '../components/icon.component';
 import { Row } from '../components/layout.component';
 import { Notice } from '../components/notice.component';
-import { ErrorNotice } from '../components/states.component';
-import { Touchable } from '../components/touchable.component';
-import type { AsyncTask } from '../hooks/use-async-task';
-import { colors } from '../theme';
+import {
+  CameraFailureNotice,
+  PositionStamp,
+  ReviewActions,
+  Shutter,
+} from './camera-controls.component';
 import { CameraPermissionGate } from './camera-permission-gate.component';
 import { styles } from './photo-capture.style';
 import { usePhotoCaptureViewModel, type PhotoCaptureHandlers } from './photo-capture.view-model';
@@ -55,7 +54,7 @@ function CaptureSteps({
   const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraHandle>(null);
   const viewModel = usePhotoCaptureViewModel(cameraRef, handlers);
-  const { review, cameraStatus, isTorchOn, capture, submission } = viewModel;
+  const { review, cameraStatus, isTorchOn, capture } = viewModel;
 
   const torchButton = cameraStatus.hasTorch && !review && (
     <IconButton
@@ -90,7 +89,8 @@ function CaptureSteps({
         )}
         {review && (
           <Image
-            alt={t('camera.newPhoto')}
+            accessible
+            aria-label={t('camera.newPhoto')}
             source={{ uri: review.uri }}
             resizeMode="contain"
             fadeDuration={0}
@@ -104,23 +104,7 @@ function CaptureSteps({
         {review ? (
           <>
             {reviewFields}
-            <ErrorNotice error={submission.error} />
-            <Row gap="md">
-              <Button
-                label={t('camera.retake')}
-                icon="refresh"
-                variant="dark"
-                isFlexible
-                onPress={viewModel.retakePhoto}
-              />
-              <Button
-                label={t('camera.save')}
-                icon="checkmark"
-                isFlexible
-                isLoading={submission.isRunning}
-                onPress={submission.runTask}
-              />
-            </Row>
+            <ReviewActions onRetake={viewModel.retakePhoto} onSave={viewModel.savePhoto} />
           </>
         ) : (
           <>
@@ -135,58 +119,5 @@ function CaptureSteps({
         )}
       </KeyboardStickyView>
     </DarkScreen>
-  );
-}
-
-function CameraFailureNotice({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      tone="danger"
-      message={t('camera.cameraFailed')}
-      action={<Button label={t('common.retry')} variant="dangerText" isCompact onPress={onRetry} />}
-    />
-  );
-}
-
-interface PositionStampProps {
-  /** Undefined before the shutter. */
-  takenAt: string | undefined;
-  hasPosition: boolean;
-}
-
-function PositionStamp({ takenAt, hasPosition }: PositionStampProps): ReactElement {
-  const { t } = useTranslation();
-  const positionKey = hasPosition ? 'withPosition' : 'withoutPosition';
-  return (
-    <Row gap="xs" style={styles.stamp}>
-      <Icon name={hasPosition ? 'location' : 'location-outline'} size={13} color="inverse" />
-      <AppText variant="badge" color="inverse">
-        {takenAt
-          ? t(`camera.photoStamp.${positionKey}`, { time: toVietnamTime(takenAt) })
-          : t(`camera.viewfinderStamp.${positionKey}`)}
-      </AppText>
-    </Row>
-  );
-}
-
-interface ShutterProps {
-  isDisabled: boolean;
-  capture: AsyncTask;
-}
-
-function Shutter({ isDisabled, capture }: ShutterProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      aria-label={t('camera.takePhoto')}
-      disabled={isDisabled || capture.isRunning}
-      onPress={() => capture.runTask()}
-      style={[styles.shutter, isDisabled && styles.disabledShutter]}
-    >
-      <View style={styles.shutterDisc}>
-        {capture.isRunning && <ActivityIndicator color={colors.text} aria-hidden />}
-      </View>
-    </Touchable>
   );
 }

@@ -35,7 +35,7 @@ interface PhotoCaptureViewModel {
   /** The photo in the review step, or null in the viewfinder. */
   review: { photo: CapturedPhoto; uri: string } | null;
   capture: AsyncTask;
-  submission: AsyncTask;
+  savePhoto: () => Promise<void>;
   setCameraStatus: (status: CameraStatus) => void;
   handleCameraError: (error: Error) => void;
   restartCamera: () => void;
@@ -73,9 +73,9 @@ export function usePhotoCaptureViewModel(
     setReview({ photo, uri: fileStorage.getFileUri(filePath) });
   });
 
-  const submission = useAsyncTask(async () => {
+  async function savePhoto(): Promise<void> {
     if (review && (await onSave(review.photo))) setReview(null);
-  });
+  }
 
   function confirmDiscard(): Promise<boolean> {
     return requestConfirmation({
@@ -107,7 +107,7 @@ export function usePhotoCaptureViewModel(
     hasPosition: review ? review.photo.lat !== null : position !== null,
     review,
     capture,
-    submission,
+    savePhoto,
     setCameraStatus,
     handleCameraError,
     restartCamera: () => setHasCameraFailed(false),

@@ -39,7 +39,9 @@ export class TripSteps {
   }
 
   async openTask(task: 'checkIn' | 'photos' | 'signature'): Promise<void> {
-    await this.phone.pressButton(new RegExp(`^${this.t(`stops.${task}.title`)}`));
+    // The list of missing requirements, further down, can start with the same word.
+    const buttons = this.phone.getButton(new RegExp(`^${this.t(`stops.${task}.title`)}`));
+    await buttons.first().click();
   }
 
   async checkInAtStop(): Promise<void> {

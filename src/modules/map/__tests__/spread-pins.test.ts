@@ -25,6 +25,14 @@ describe('spreadPins', () => {
     expect(first.lng).toBeLessThan(second.lng);
   });
 
+  it('moves the eastern of two neighbours eastwards', () => {
+    const easternPoint = { ...STOP_COORDINATES, lng: STOP_COORDINATES.lng + 0.02 };
+
+    const [movedPoint] = spreadAtZoom([easternPoint, STOP_COORDINATES], 8);
+
+    expect(movedPoint.lng).toBeGreaterThan(easternPoint.lng);
+  });
+
   it('does not move neighbours that have room', () => {
     const points = [STOP_COORDINATES, NEIGHBOUR_COORDINATES];
 

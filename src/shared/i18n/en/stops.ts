@@ -40,7 +40,7 @@ export const stops = {
     readAgain: 'Read position again',
     note: 'Why are you checking in from here?',
     noteHint: 'Required. Your dispatcher will see this note.',
-    noteRequired: 'Enter a note, or move closer and read your position again',
+    noteRequired: 'Enter a note, or move closer to the stop',
     saveOutOfRange: 'Save as out of range',
     save: 'Save check-in',
     saved: 'Checked in at {{time}}',

@@ -45,5 +45,5 @@ export const orders: typeof english = {
   cancelledMessage: 'Bạn không thể thay đổi lệnh này nữa. Nếu xe còn hàng, hãy hỏi điều phối viên.',
   rejectedTitle: 'Bạn đã từ chối lệnh này',
   completedTitle: 'Đã xong tất cả các điểm',
-  completedMessage: 'Bạn vẫn có thể thêm khoản chi cho chuyến này.',
+  completedMessage: 'Bạn vẫn có thể thêm khoản chi.',
 };

@@ -29,7 +29,7 @@ export const stops: typeof english = {
   },
   checkIn: {
     title: 'Check-in',
-    hint: 'Trong phạm vi {{radius}} quanh điểm dừng',
+    hint: 'Trong bán kính {{radius}}',
     summary: '{{time}} · cách điểm dừng {{distance}}',
     locatingTitle: 'Đang tìm vị trí của bạn',
     locatingMessage: 'Hãy giữ nguyên màn hình này. Có thể mất đến {{seconds}} giây.',
@@ -42,7 +42,7 @@ export const stops: typeof english = {
     readAgain: 'Lấy lại vị trí',
     note: 'Vì sao bạn check-in ở đây?',
     noteHint: 'Bắt buộc. Điều phối viên sẽ thấy ghi chú này.',
-    noteRequired: 'Hãy nhập ghi chú, hoặc đến gần hơn rồi lấy lại vị trí',
+    noteRequired: 'Hãy nhập ghi chú, hoặc đến gần điểm dừng hơn',
     saveOutOfRange: 'Lưu check-in ngoài phạm vi',
     save: 'Lưu check-in',
     saved: 'Đã check-in lúc {{time}}',

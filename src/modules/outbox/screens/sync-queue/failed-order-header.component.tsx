@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../shared/components/button.component';
-import { Column, Row } from '../../../../shared/components/layout.component';
+import { Column } from '../../../../shared/components/layout.component';
 import { Notice } from '../../../../shared/components/notice.component';
 import { canRetryItem, type FailedItem } from '../../../../store/outbox-item';
 import { selectFailedItems, selectRefusedExpenses } from '../../../../store/outbox.selectors';

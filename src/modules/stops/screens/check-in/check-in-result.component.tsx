@@ -32,11 +32,13 @@ export function CheckInResult({
     <>
       <Card style={styles.distanceCard}>
         <RangeDiagram radiusM={radiusM} measurement={position} />
-        <AppText variant="keyFigure">{formatDistance(position.distanceM)}</AppText>
+        <Row gap="md" justify="center" isWrapping>
+          <AppText variant="keyFigure">{formatDistance(position.distanceM)}</AppText>
+          <RangeBadge inRange={position.inRange} />
+        </Row>
         <AppText color="secondary" align="center">
           {t('stops.checkIn.distanceDetail', { accuracy })}
         </AppText>
-        <RangeBadge inRange={position.inRange} />
       </Card>
       {savedCheckIn && (
         <Notice
@@ -67,6 +69,7 @@ export function CheckInResult({
             label={t('stops.checkIn.note')}
             hint={t('stops.checkIn.noteHint')}
             multiline
+            style={styles.note}
           />
         </>
       )}

@@ -11,6 +11,7 @@ import { Screen } from '../../../../shared/components/screen.component';
 import { EmptyState } from '../../../../shared/components/states.component';
 import { POSITION_TIMEOUT_MS } from '../../../../shared/location/read-fresh-position';
 import { colors } from '../../../../shared/theme';
+import { CancellationNotice } from '../../components/cancellation-notice.component';
 import { useOrderStop, type OrderStop } from '../../use-order-stop';
 import { CheckInResult, CheckInResultActions } from './check-in-result.component';
 import { styles } from './check-in.style';
@@ -36,7 +37,7 @@ function CheckInSteps(orderStop: OrderStop): ReactElement {
   const viewModel = useCheckInViewModel(orderStop);
   const { position, isReading, readAgain } = viewModel;
   const { access, requestAccess, openSettings } = viewModel.permission;
-  const { stop } = orderStop;
+  const { order, stop } = orderStop;
   const header = <Header title={t('stops.checkIn.title')} subtitle={stop.name} leading="close" />;
 
   if (position) {
@@ -45,6 +46,7 @@ function CheckInSteps(orderStop: OrderStop): ReactElement {
         header={header}
         footer={<CheckInResultActions position={position} viewModel={viewModel} />}
       >
+        <CancellationNotice order={order} />
         <CheckInResult radiusM={stop.radiusM} position={position} viewModel={viewModel} />
       </Screen>
     );

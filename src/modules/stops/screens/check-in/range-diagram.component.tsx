@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { AppText } from '../../../../shared/components/app-text.component';
 import { useFormatters } from '../../../../shared/formatters';
-import { colors, tones, type Tone } from '../../../../shared/theme';
+import { colors, radii, spacing, tones, type Tone } from '../../../../shared/theme';
 
 const WIDTH = 280;
 const HEIGHT = 124;
@@ -32,15 +32,16 @@ function Dot({ x, y, tone }: Point & { tone: Tone }): ReactElement {
 
 function Label({ x, y, tone, text }: Point & { tone: Tone; text: string }): ReactElement {
   return (
-    <AppText
-      variant="detailStrong"
-      color={tone}
-      align="center"
-      allowFontScaling={false}
-      style={[styles.label, { left: x - LABEL_WIDTH / 2, top: y }]}
-    >
-      {text}
-    </AppText>
+    <View style={[styles.labelArea, { left: x - LABEL_WIDTH / 2, top: y }]}>
+      <AppText
+        variant="detailStrong"
+        color={tone}
+        allowFontScaling={false}
+        style={[styles.label, { backgroundColor: tones[tone].surface }]}
+      >
+        {text}
+      </AppText>
+    </View>
   );
 }
 
@@ -92,5 +93,6 @@ export function RangeDiagram({ radiusM, measurement }: RangeDiagramProps): React
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', width: LABEL_WIDTH },
+  labelArea: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
+  label: { paddingHorizontal: spacing.xs, borderRadius: radii.thumbnail },
 });

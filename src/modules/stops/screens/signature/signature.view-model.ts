@@ -46,7 +46,9 @@ export function useSignatureViewModel(
   const [isReplacement] = useState(stop.signature !== null);
   const [hasDrawing, setHasDrawing] = useState(false);
   const [isDrawingMissing, setIsDrawingMissing] = useState(false);
-  const form = useValidatedForm(createSignatureFormSchema(t), getInitialValues(t, stop.signature));
+  const form = useValidatedForm(createSignatureFormSchema(t), getInitialValues(t, stop.signature), {
+    recipientName: t('stops.signature.recipientNameRequired'),
+  });
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty || hasDrawing);
 
   function handleDrawingChange(hasStrokes: boolean): void {

@@ -13,6 +13,7 @@ import { Notice } from '../../../../shared/components/notice.component';
 import { OrderMissingScreen } from '../../../../shared/components/orders/order-missing.component';
 import { ErrorNotice } from '../../../../shared/components/states.component';
 import { useDriverSync } from '../../../outbox';
+import { CancellationNotice } from '../../components/cancellation-notice.component';
 import { useOrderStop, type OrderStop } from '../../use-order-stop';
 import { PhotoFields } from './photo-fields.component';
 import { PhotoStrip } from './photo-strip.component';
@@ -23,7 +24,7 @@ function StopCamera(orderStop: OrderStop): ReactElement {
   const navigation = useNavigation();
   const { recordPosition } = useDriverSync();
   const { control, savePhoto, deletion } = useStopCameraViewModel(orderStop);
-  const { stop } = orderStop;
+  const { order, stop } = orderStop;
   const photoCount = stop.photos.length;
   const needsPhotos = Boolean(findMissingStopRequirements(stop)?.missingPhotoCount);
   const isLimitReached = isPhotoLimitReached(stop);
@@ -34,9 +35,10 @@ function StopCamera(orderStop: OrderStop): ReactElement {
     return t('stops.photos.countOfMinimum', { photoCount, count: stop.minPhotos });
   }
 
-  const savedPhotos = photoCount > 0 && (
+  const savedPhotos = (
     <>
-      <PhotoStrip photos={stop.photos} onDelete={deletion.runTask} />
+      {photoCount > 0 && <PhotoStrip photos={stop.photos} onDelete={deletion.runTask} />}
+      <CancellationNotice order={order} />
       <ErrorNotice error={deletion.error} />
       {isLimitReached && (
         <Notice

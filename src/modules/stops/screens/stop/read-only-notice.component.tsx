@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components/notice.component';
 import { useFormatters } from '../../../../shared/formatters';
+import { CancellationNotice } from '../../components/cancellation-notice.component';
 import type { OrderStop } from '../../use-order-stop';
 
 /** Says why `stop`, which is not the current stop, cannot be changed. */
@@ -18,8 +19,7 @@ export function ReadOnlyNotice({ order, stop }: OrderStop): ReactElement {
     return t('stops.readOnly.acceptFirst');
   }
 
-  if (order.status === 'cancelled')
-    return <Notice tone="danger" icon="ban" title={t('errors.order_cancelled')} />;
+  if (order.status === 'cancelled') return <CancellationNotice order={order} />;
   if (order.status === 'rejected')
     return <Notice tone="neutral" title={t('orders.rejectedTitle')} />;
   if (stop.completedAt) {

@@ -1,5 +1,4 @@
-import { findMissingStopRequirements, isOrderInTab, type Stop } from '@kilopost/domain';
-import { useNavigation } from '@react-navigation/native';
+import { findMissingStopRequirements, isOrderInTab, type Order, type Stop } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../shared/components/app-text.component';
@@ -9,15 +8,14 @@ import { MediaThumbnail } from '../../../../shared/components/media/media-thumbn
 import { SectionLabel } from '../../../../shared/components/section-label.component';
 import { useFormatters } from '../../../../shared/formatters';
 import { RangeBadge } from '../../components/range-badge.component';
-import type { OrderStop } from '../../use-order-stop';
 import { styles } from './stop.style';
+import type { TaskRouteName } from './stop.view-model';
 import { TaskRow } from './task-row.component';
 
 interface TaskProps {
   stop: Stop;
   /** Nothing more will be recorded at this stop. */
   isFinal: boolean;
-  /** Undefined when the stop is read-only. */
   onOpen?: () => void;
 }
 
@@ -129,19 +127,19 @@ function countRequiredTasks(stop: Stop): { doneCount: number; requiredCount: num
   return { doneCount: requiredCount - missingCount, requiredCount };
 }
 
-export function StopTasks({
-  order,
-  stop,
-  isCurrent,
-}: OrderStop & { isCurrent: boolean }): ReactElement {
+interface StopTasksProps {
+  order: Order;
+  stop: Stop;
+  /** Undefined when the stop is read-only. */
+  onOpenTask?: (routeName: TaskRouteName) => void;
+}
+
+export function StopTasks({ order, stop, onOpenTask }: StopTasksProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isFinal = stop.status === 'completed' || isOrderInTab(order, 'done');
 
-  function getTaskProps(routeName: 'CheckIn' | 'StopCamera' | 'Signature'): TaskProps {
-    const openScreen = (): void =>
-      navigation.navigate(routeName, { orderId: order.id, stopId: stop.id });
-    return { stop, isFinal, onOpen: isCurrent ? openScreen : undefined };
+  function getTaskProps(routeName: TaskRouteName): TaskProps {
+    return { stop, isFinal, onOpen: onOpenTask && (() => onOpenTask(routeName)) };
   }
 
   return (

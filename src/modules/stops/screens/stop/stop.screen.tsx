@@ -45,7 +45,8 @@ function AddressCard({ stop }: { stop: Stop }): ReactElement {
 
 function StopDetail(orderStop: OrderStop): ReactElement {
   const { t } = useTranslation();
-  const { isCurrent, missingText, completion } = useStopViewModel(orderStop);
+  const { isCurrent, missingText, completion, openTask, openFirstMissingTask } =
+    useStopViewModel(orderStop);
   const { order, leg, stop } = orderStop;
 
   const header = (
@@ -63,7 +64,9 @@ function StopDetail(orderStop: OrderStop): ReactElement {
   );
   const footer = isCurrent && (
     <>
-      {missingText ? <Notice tone="danger" title={missingText} /> : null}
+      {missingText ? (
+        <Notice tone="danger" title={missingText} onPress={openFirstMissingTask} />
+      ) : null}
       <ErrorNotice error={completion.error} />
       <Button label={t('stops.completion.complete')} onPress={completion.runTask} />
     </>
@@ -74,7 +77,7 @@ function StopDetail(orderStop: OrderStop): ReactElement {
       {!isCurrent && <ReadOnlyNotice {...orderStop} />}
       <OrderFailureNotice orderId={order.id} />
       <AddressCard stop={stop} />
-      <StopTasks {...orderStop} isCurrent={isCurrent} />
+      <StopTasks order={order} stop={stop} onOpenTask={isCurrent ? openTask : undefined} />
     </Screen>
   );
 }

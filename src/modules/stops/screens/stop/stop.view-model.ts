@@ -10,12 +10,16 @@ import { useAsyncTask, type AsyncTask } from '../../../../shared/hooks/use-async
 import { selectOrder, useDriverSync, useSaveActions } from '../../../outbox';
 import type { OrderStop } from '../../use-order-stop';
 
+export type TaskRouteName = 'CheckIn' | 'StopCamera' | 'Signature';
+
 interface StopViewModel {
   /** Only the current stop can be changed. */
   isCurrent: boolean;
   /** One line for each unmet requirement. Empty until the driver has tried to complete the stop. */
   missingText: string;
   completion: AsyncTask;
+  openTask: (routeName: TaskRouteName) => void;
+  openFirstMissingTask: () => void;
 }
 
 function describeMissingRequirements(t: TFunction, stop: Stop): string {
@@ -36,6 +40,17 @@ export function useStopViewModel({ order, leg, stop }: OrderStop): StopViewModel
   const { saveActions } = useSaveActions();
   const [hasAttemptedCompletion, setHasAttemptedCompletion] = useState(false);
   const missingText = describeMissingRequirements(t, stop);
+
+  function openTask(routeName: TaskRouteName): void {
+    navigation.navigate(routeName, { orderId: order.id, stopId: stop.id });
+  }
+
+  function openFirstMissingTask(): void {
+    const missing = findMissingStopRequirements(stop);
+    if (missing?.isCheckInMissing) openTask('CheckIn');
+    else if (missing?.missingPhotoCount) openTask('StopCamera');
+    else openTask('Signature');
+  }
 
   function describeOutcome(): string {
     const updatedOrder = selectOrder(store.getState(), order.id) ?? order;
@@ -66,5 +81,7 @@ export function useStopViewModel({ order, leg, stop }: OrderStop): StopViewModel
     isCurrent: findCurrentStop(order)?.id === stop.id,
     missingText: hasAttemptedCompletion ? missingText : '',
     completion,
+    openTask,
+    openFirstMissingTask,
   };
 }

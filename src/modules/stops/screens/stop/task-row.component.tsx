@@ -43,7 +43,7 @@ export function TaskRow({
         size={ICON_SIZE}
       />
       <Column isFlexible>
-        <Row gap="xs" justify="space-between" isWrapping style={styles.titleRow}>
+        <Row isWrapping style={styles.titleRow}>
           <AppText variant="rowTitle">{title}</AppText>
           {isUnsynced && <NotSyncedBadge />}
         </Row>
