@@ -47,10 +47,10 @@ function DriverOptions({
     <>
       <SearchBox label={t('query.searchDrivers')} value={searchText} onChangeText={setSearchText} />
       <View>
-        {purpose === 'filter' && searchText === '' && (
+        {searchText === '' && (purpose === 'filter' || selectedDriverId !== null) && (
           <OptionRow
-            icon="people-outline"
-            label={t('query.allDrivers')}
+            icon={purpose === 'filter' ? 'people-outline' : 'time-outline'}
+            label={t(purpose === 'filter' ? 'query.allDrivers' : 'query.decideLater')}
             isSelected={selectedDriverId === null}
             onSelect={() => onSelect(null)}
           />

@@ -1,9 +1,10 @@
 export const query = {
-  staleData: 'Showing what was loaded {{timePhrase}}.',
+  staleData: 'Last updated {{timePhrase}}',
   refreshFailed: "Couldn't refresh",
   loadMoreFailed: "Couldn't load more",
   driver: 'Driver',
   allDrivers: 'All drivers',
+  decideLater: 'Decide later',
   searchDrivers: 'Search by name or plate',
   noMatchingDriver: 'No driver matches this search.',
   noDrivers: 'No drivers yet. Your company admin creates their accounts.',

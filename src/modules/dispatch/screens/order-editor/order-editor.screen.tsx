@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import type { ScreenProps, StackParams } from '../../../../core/route-params';
 import { Header } from '../../../../shared/components/header.component';
@@ -33,7 +34,10 @@ function EditorStack({ source }: { source?: EditorSource }): ReactElement {
 
   return (
     <FormProvider {...form}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
+      >
         <Stack.Screen name="OrderForm">{() => <OrderFormScreen source={source} />}</Stack.Screen>
         <Stack.Screen name="SiteSearch" component={SiteSearchScreen} />
         <Stack.Screen name="StopForm" component={StopFormScreen} />

@@ -2,7 +2,7 @@ import type { AssignmentIssue, DriverSummary, OrderContent } from '@kilopost/dom
 import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SelectField } from '../../../../shared/components/form/select-field.component';
 import { TextField } from '../../../../shared/components/form/text-field.component';
 import { Row } from '../../../../shared/components/layout.component';
@@ -11,6 +11,9 @@ import { DriverSheet } from '../../../../shared/query/driver-sheet.component';
 import { DateDialog } from '../../components/date-dialog.component';
 import { describeAssignmentIssue } from './describe-assignment-issue';
 import { styles } from './order-form.style';
+
+const MIN_DATE_FIELD_WIDTH = 145;
+const MIN_DRIVER_FIELD_WIDTH = 195;
 
 interface OrderFieldsProps {
   driver: DriverSummary | undefined;
@@ -27,7 +30,7 @@ function PlannedDateField(): ReactElement {
   } = useController<OrderContent, 'plannedDate'>({ name: 'plannedDate' });
 
   return (
-    <View style={styles.dateField}>
+    <>
       <SelectField
         label={t('dispatch.editor.plannedDate')}
         icon="calendar-outline"
@@ -42,7 +45,7 @@ function PlannedDateField(): ReactElement {
           onClose={() => setIsDialogOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -55,7 +58,7 @@ function DriverField({ driver, assignmentIssues }: OrderFieldsProps): ReactEleme
   );
 
   return (
-    <View style={styles.driverField}>
+    <>
       <SelectField
         label={t('dispatch.editor.driver')}
         valueText={driver?.fullName ?? t('dispatch.editor.chooseDriver')}
@@ -72,13 +75,15 @@ function DriverField({ driver, assignmentIssues }: OrderFieldsProps): ReactEleme
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 export function OrderFields(props: OrderFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, setFocus } = useFormContext<OrderContent>();
+  // The date and the driver stack on a narrow phone, and with large text.
+  const { fontScale } = useWindowDimensions();
   return (
     <>
       <TextField
@@ -99,8 +104,12 @@ export function OrderFields(props: OrderFieldsProps): ReactElement {
         style={styles.cargoNote}
       />
       <Row gap="md" isWrapping style={styles.fieldRow}>
-        <PlannedDateField />
-        <DriverField {...props} />
+        <View style={[styles.selectField, { flexBasis: MIN_DATE_FIELD_WIDTH * fontScale }]}>
+          <PlannedDateField />
+        </View>
+        <View style={[styles.selectField, { flexBasis: MIN_DRIVER_FIELD_WIDTH * fontScale }]}>
+          <DriverField {...props} />
+        </View>
       </Row>
     </>
   );

@@ -40,13 +40,14 @@ export function OrderFormScreen({ source }: { source: EditorSource | undefined }
         subtitle={source && t('dispatch.editor.copyOf', { code: source.order.code })}
       />
     );
+  const errorCode = getErrorCode(submission.error);
   const footer = (
     <>
       {submission.error !== null && (
         <Notice
           tone="danger"
-          title={t(`errors.${getErrorCode(submission.error)}`)}
-          message={t('dispatch.editor.inputKept')}
+          title={t(`errors.${errorCode}`)}
+          message={errorCode === 'network_unreachable' ? t('dispatch.editor.inputKept') : null}
         />
       )}
       <Row gap="md">

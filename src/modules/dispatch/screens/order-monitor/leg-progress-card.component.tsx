@@ -14,6 +14,7 @@ import {
 } from '../../../../shared/components/orders/timeline.component';
 import { useFormatters } from '../../../../shared/formatters';
 import { describeStopRequirements } from '../../describe-stop';
+import { formatLaterTime } from './format-later-time';
 import { styles } from './order-monitor.style';
 import { StopEvidence } from './stop-evidence.component';
 
@@ -38,15 +39,13 @@ function MissingRequirements({ stop }: { stop: Stop }): ReactElement | null {
   );
 }
 
-function StopProgress({
-  order,
-  stop,
-  isLast,
-}: {
+interface StopProgressProps {
   order: Order;
   stop: Stop;
   isLast: boolean;
-}): ReactElement {
+}
+
+function StopProgress({ order, stop, isLast }: StopProgressProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const marker = getStopMarker(order, stop);
@@ -55,6 +54,9 @@ function StopProgress({
       <Row gap="xs" style={styles.stopHeading}>
         <Column isFlexible>
           <AppText variant="rowTitle">{stop.name}</AppText>
+          <AppText variant="detail" color="muted" numberOfLines={2}>
+            {stop.address}
+          </AppText>
           <AppText variant="detail" color="muted">
             {describeStopRequirements(t, stop)}
           </AppText>
@@ -73,15 +75,22 @@ function StopProgress({
   );
 }
 
+function LegTimes({ leg: { startedAt, completedAt } }: { leg: Leg }): ReactElement | null {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  if (!startedAt) return null;
+  return (
+    <AppText variant="detail" color="secondary">
+      {t(`dispatch.monitor.${completedAt ? 'legCompleted' : 'legStarted'}`, {
+        startTime: formatters.formatShortTime(startedAt),
+        endTime: completedAt && formatLaterTime(formatters, startedAt, completedAt),
+      })}
+    </AppText>
+  );
+}
+
 export function LegProgressCard({ order, leg }: { order: Order; leg: Leg }): ReactElement {
   const { t } = useTranslation();
-  const { formatShortTime } = useFormatters();
-  const times = [
-    leg.startedAt && t('dispatch.monitor.legStarted', { time: formatShortTime(leg.startedAt) }),
-    leg.completedAt &&
-      t('dispatch.monitor.legCompleted', { time: formatShortTime(leg.completedAt) }),
-  ].filter(Boolean);
-
   return (
     <Card>
       <View>
@@ -92,11 +101,7 @@ export function LegProgressCard({ order, leg }: { order: Order; leg: Leg }): Rea
           </AppText>
           <LegStatusBadge status={leg.status} />
         </Row>
-        {times.length > 0 && (
-          <AppText variant="detail" color="secondary">
-            {times.join(' · ')}
-          </AppText>
-        )}
+        <LegTimes leg={leg} />
       </View>
       <View>
         {leg.stops.map(stop => (

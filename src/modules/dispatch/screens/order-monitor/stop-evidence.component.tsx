@@ -7,6 +7,7 @@ import { Column, Row } from '../../../../shared/components/layout.component';
 import { MediaThumbnail } from '../../../../shared/components/media/media-thumbnail.component';
 import { Notice } from '../../../../shared/components/notice.component';
 import { useFormatters } from '../../../../shared/formatters';
+import { formatLaterTime } from './format-later-time';
 import { styles } from './order-monitor.style';
 
 function FactLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -28,14 +29,16 @@ function CheckInFacts({
   completedAt: string | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatShortTime } = useFormatters();
+  const formatters = useFormatters();
+  const { formatDistance, formatShortTime } = formatters;
+  const { deviceTime, serverTime } = checkIn;
   return (
     <Column gap="xs">
       <FactLine
         icon="time-outline"
         text={t('dispatch.monitor.checkedIn', {
-          deviceTime: formatShortTime(checkIn.deviceTime),
-          serverTime: checkIn.serverTime && formatShortTime(checkIn.serverTime),
+          deviceTime: formatShortTime(deviceTime),
+          serverTime: serverTime && formatLaterTime(formatters, deviceTime, serverTime),
         })}
       />
       <FactLine

@@ -7,9 +7,9 @@ import { SearchBox } from '../../../../shared/components/form/search-box.compone
 import { Header } from '../../../../shared/components/header.component';
 import { IconCircle } from '../../../../shared/components/icon.component';
 import { ListRow } from '../../../../shared/components/list-row.component';
+import { Notice } from '../../../../shared/components/notice.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { SectionLabel } from '../../../../shared/components/section-label.component';
-import { EmptyState } from '../../../../shared/components/states.component';
 import { QueryFallback } from '../../../../shared/query/query-states.component';
 import { StopTypeChoice } from '../../components/stop-type-choice.component';
 import { useSiteSearchQuery } from '../../dispatch.repository';
@@ -27,7 +27,8 @@ function SiteList({ searchText, onSelect }: SiteListProps): ReactElement {
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length === 0) {
     return (
-      <EmptyState
+      <Notice
+        tone="neutral"
         icon="location-outline"
         title={t('dispatch.sites.emptyTitle')}
         message={t('dispatch.sites.emptyMessage')}
@@ -37,7 +38,7 @@ function SiteList({ searchText, onSelect }: SiteListProps): ReactElement {
 
   return (
     <>
-      <SectionLabel label={t(`dispatch.sites.${searchText === '' ? 'recent' : 'matching'}`)} />
+      {searchText === '' && <SectionLabel label={t('dispatch.sites.recent')} />}
       <ListCard>
         {query.data.map(earlierStop => (
           <ListRow
@@ -77,20 +78,21 @@ export function SiteSearchScreen({
     navigation.navigate('StopForm', { legIndex, stop: { id, type, name: searchText } });
   }
 
+  const newAddressButton = (
+    <Button
+      label={t('dispatch.sites.newAddress')}
+      icon="add"
+      variant="soft"
+      isCompact
+      onPress={openStopForm}
+    />
+  );
   return (
     <Screen
       header={
         <Header
           title={t('dispatch.sites.title')}
           subtitle={t('common.legTitle', { legNumber: legIndex + 1 })}
-        />
-      }
-      footer={
-        <Button
-          label={t('dispatch.sites.newAddress')}
-          icon="add"
-          variant="outline"
-          onPress={openStopForm}
         />
       }
     >
@@ -100,7 +102,10 @@ export function SiteSearchScreen({
         value={searchText}
         onChangeText={setSearchText}
       />
+      {/* During a search the results take the little space above the keyboard. */}
+      {searchText === '' && newAddressButton}
       <SiteList searchText={searchText} onSelect={copyEarlierStop} />
+      {searchText !== '' && newAddressButton}
     </Screen>
   );
 }
