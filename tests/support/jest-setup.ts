@@ -10,5 +10,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The test renderer has no native views, so every bottom sheet would log this warning.
+const MISSING_NODE_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== MISSING_NODE_HANDLE_WARNING) logWarning(message, ...details);
+};
+
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 15_000 });
