@@ -12,7 +12,7 @@ import { openTab } from '../support/render-app';
 
 const api = setUpRealApi();
 
-describe('1. Dispatcher creates an order', () => {
+describe('Dispatcher creates an order', () => {
   it('shows the driver, under New, an order with one pickup and one delivery', async () => {
     const { dispatcher, driver } = await createTestUsers(api);
     await startNewOrder(dispatcher);

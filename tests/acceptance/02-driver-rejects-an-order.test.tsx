@@ -18,7 +18,7 @@ async function submitRejection(reason: string) {
   return testOrder;
 }
 
-describe('2. Driver rejects an order', () => {
+describe('Driver rejects an order', () => {
   it('blocks a rejection with an empty reason', async () => {
     const { dispatcher, order } = await submitRejection('');
 

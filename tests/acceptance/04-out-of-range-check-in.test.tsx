@@ -26,7 +26,7 @@ async function submitCheckIn({ distanceM, note }: { distanceM: number; note: str
   return { dispatcher, order, fetchCheckIn };
 }
 
-describe('4. Out-of-range check-in', () => {
+describe('Out-of-range check-in', () => {
   it('requires a note 800 m from the stop', async () => {
     const { fetchCheckIn } = await submitCheckIn({ distanceM: 800, note: '' });
 

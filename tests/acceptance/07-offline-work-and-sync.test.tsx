@@ -53,7 +53,7 @@ function setPhoneClock(now: Date) {
 
 afterEach(() => jest.useRealTimers());
 
-describe('7. Offline work and sync', () => {
+describe('Offline work and sync', () => {
   it('counts a check-in, two photos and an expense as 4 pending items', async () => {
     await workOffline();
 

@@ -92,8 +92,7 @@ export function useCheckInViewModel({ order, stop }: OrderStop): CheckInViewMode
     permission,
     isReading: reading.isReading,
     position,
-    // The store shows an action while its write is still pending.
-    savedCheckIn: saveTask.isRunning ? null : stop.checkIn,
+    savedCheckIn: stop.checkIn,
     isSaving: saveTask.isRunning,
     saveError: saveTask.error,
     needsPhotos: Boolean(findMissingStopRequirements(stop)?.missingPhotoCount),
