@@ -10,7 +10,7 @@ import {
 import { createDispatcher, createUser } from '../support/api-accounts';
 import { createAssignedOrder } from '../support/api-orders';
 import type { TestServer } from '../support/test-server';
-import { assertTripInvariants } from './invariants';
+import { assertServerHasNoOrphanFile, assertTripInvariants } from './invariants';
 import { FaultyNetwork } from './network-faults';
 import { pickElement } from './pick-element';
 import type { Scenario, Step } from './scenario-generator';
@@ -125,4 +125,5 @@ export async function runScenario(api: TestServer, scenario: Scenario): Promise<
     await finishTrip(simulation, driverIndex);
     await assertTripInvariants(api, dispatcher, driver, phone);
   }
+  await assertServerHasNoOrphanFile(api);
 }
