@@ -1,39 +1,14 @@
 import type { Expense } from '@kilopost/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/button.component';
 import { Row } from '../../../shared/components/layout.component';
-import { Notice } from '../../../shared/components/notice.component';
 import { ReasonSheet } from '../../../shared/components/sheets/reason-sheet.component';
 import { ErrorNotice } from '../../../shared/components/states.component';
 import { useFormatters } from '../../../shared/formatters';
 import { describeExpense } from '../describe-expense';
 import { useExpenseDecision } from '../use-expense-decision';
-
-/** Points out an edit that arrived after the dispatcher first saw the expense. */
-function DriverEditNotice({ expense }: { expense: Expense }): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const [initialExpense] = useState(expense);
-  if (expense.version === initialExpense.version) return null;
-
-  const message =
-    expense.amount === initialExpense.amount
-      ? t('expenses.review.detailsChangedMessage')
-      : t('expenses.review.amountChangedMessage', {
-          previousAmount: formatMoney(initialExpense.amount),
-          amount: formatMoney(expense.amount),
-        });
-  return (
-    <Notice
-      tone="warning"
-      icon="create-outline"
-      title={t('expenses.review.changedTitle')}
-      message={message}
-    />
-  );
-}
 
 interface DecisionControlsProps {
   /** A pending expense. */
@@ -56,7 +31,6 @@ export function DecisionControls({
 
   return (
     <>
-      <DriverEditNotice expense={expense} />
       <ErrorNotice error={approval.error} />
       <Row gap="md">
         <Button

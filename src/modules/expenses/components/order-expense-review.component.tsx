@@ -14,7 +14,7 @@ import { ExpenseStatusBadge } from './expense-status-badge.component';
 import { OrderTotalCard } from './order-total-card.component';
 import { ReceiptAndNote } from './receipt-and-note.component';
 import { ReviewFlags } from './review-flags.component';
-import { RejectionReasonNotice } from './review-notices.component';
+import { DriverEditNotice, RejectionReasonNotice } from './review-notices.component';
 
 interface OrderExpenseCardProps {
   expense: Expense;
@@ -36,6 +36,7 @@ function OrderExpenseCard({ expense, isPossibleDuplicate }: OrderExpenseCardProp
       <ReceiptAndNote receipt={expense.receipt} note={expense.note} />
       <ReviewFlags expense={expense} isPossibleDuplicate={isPossibleDuplicate} />
       <RejectionReasonNotice expense={expense} />
+      <DriverEditNotice expense={expense} />
       {expense.status === 'pending' && <DecisionControls expense={expense} isCompact />}
     </Card>
   );

@@ -1,5 +1,5 @@
 import type { Expense } from '@kilopost/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components/notice.component';
 import { useFormatters } from '../../../shared/formatters';
@@ -22,6 +22,30 @@ export function LockNotice({ expense }: { expense: Expense }): ReactElement | nu
       icon="lock-closed"
       title={t(`expenses.reviewedAt.${status}`, { time: formatTimePhrase(reviewedAt) })}
       message={t('expenses.locked')}
+    />
+  );
+}
+
+/** Points out an edit that arrived after the dispatcher first saw the expense. */
+export function DriverEditNotice({ expense }: { expense: Expense }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const [initialExpense] = useState(expense);
+  if (expense.status !== 'pending' || expense.version === initialExpense.version) return null;
+
+  const message =
+    expense.amount === initialExpense.amount
+      ? t('expenses.review.detailsChangedMessage')
+      : t('expenses.review.amountChangedMessage', {
+          previousAmount: formatMoney(initialExpense.amount),
+          amount: formatMoney(expense.amount),
+        });
+  return (
+    <Notice
+      tone="warning"
+      icon="create-outline"
+      title={t('expenses.review.changedTitle')}
+      message={message}
     />
   );
 }

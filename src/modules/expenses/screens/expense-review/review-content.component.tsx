@@ -9,7 +9,7 @@ import { useFormatters } from '../../../../shared/formatters';
 import { ExpenseDetailsCard } from '../../components/expense-details-card.component';
 import { ExpenseRow } from '../../components/expense-row.component';
 import { LargeReceipt } from '../../components/large-receipt.component';
-import { LockNotice } from '../../components/review-notices.component';
+import { DriverEditNotice, LockNotice } from '../../components/review-notices.component';
 import { getMissingReceiptReason } from '../../describe-expense';
 
 function MissingReceiptNotice({ expense }: { expense: ReviewExpense }): ReactElement {
@@ -34,6 +34,7 @@ export function ReviewContent({ expense }: { expense: ReviewExpense }): ReactEle
   return (
     <>
       <LockNotice expense={expense} />
+      <DriverEditNotice expense={expense} />
       {receipt && <LargeReceipt receipt={receipt} />}
       <Card>
         <ExpenseRow
