@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: 40,
     maxWidth: 240,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
   },

@@ -32,6 +32,10 @@ export function showToast(message: string, type: 'success' | 'error' = 'success'
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (

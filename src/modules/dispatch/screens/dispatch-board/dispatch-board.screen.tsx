@@ -68,12 +68,14 @@ export function DispatchBoardScreen(): ReactElement {
         emptyState={emptyState}
         contentStyle={styles.list}
       />
-      <Button
-        label={t('dispatch.newOrder')}
-        icon="add"
-        onPress={board.openNewOrder}
-        style={styles.newOrderButton}
-      />
+      {!board.isSearchOpen && (
+        <Button
+          label={t('dispatch.newOrder')}
+          icon="add"
+          onPress={board.openNewOrder}
+          style={styles.newOrderButton}
+        />
+      )}
     </Screen>
   );
 }

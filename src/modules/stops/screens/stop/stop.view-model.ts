@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useConfirmation } from '../../../../shared/components/sheets/confirmation.component';
-import { showToast } from '../../../../shared/components/toast.component';
+import { hideToast, showToast } from '../../../../shared/components/toast.component';
 import { useAsyncTask, type AsyncTask } from '../../../../shared/hooks/use-async-task';
 import { selectOrder, useDriverSync, useSaveActions } from '../../../outbox';
 import type { OrderStop } from '../../use-order-stop';
@@ -61,6 +61,8 @@ export function useStopViewModel({ order, leg, stop }: OrderStop): StopViewModel
 
   const completion = useAsyncTask(async () => {
     if (missingText) {
+      // The previous step's toast would cover the list of missing requirements.
+      hideToast();
       setHasAttemptedCompletion(true);
       AccessibilityInfo.announceForAccessibility(missingText);
       return;
