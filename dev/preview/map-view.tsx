@@ -76,6 +76,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
       fadeAnimation: false,
       zoomControl: false,
       attributionControl: false,
+      keyboard: false,
       // Draws the masks beyond the view, so that a drag uncovers no hidden tiles.
       renderer: Leaflet.svg({ padding: 1 }),
     });

@@ -39,6 +39,11 @@ body {
   outline: none;
 }
 
+/* Unlike a phone, a browser scrolls `overflow: hidden` to reveal a control of an opening sheet. */
+#app [role='dialog'] > * {
+  overflow: clip !important;
+}
+
 /* The blend mode turns the glyphs dark on a light screen and light on a dark one. */
 .system-bars {
   position: fixed;
