@@ -7,9 +7,6 @@ import { colors, spacing } from '../theme';
 /** Keeps the hint or error below the focused field above the keyboard too. */
 const FIELD_MESSAGE_HEIGHT = 56;
 
-/** The gutter and spacing of screen content. Pass it to a list as `contentContainerStyle`. */
-export const screenContentStyle: ViewStyle = { flexGrow: 1, gap: spacing.md, padding: spacing.lg };
-
 interface ScreenProps {
   header?: ReactNode;
   /** Pinned above the home bar and the keyboard. */
@@ -48,7 +45,7 @@ export function Screen({
           bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={screenContentStyle}
+          contentContainerStyle={styles.content}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -75,7 +72,11 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   fixedContent: { flex: 1 },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
   footerContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
+
+/** The gutter and spacing of screen content. Pass it to a list as `contentContainerStyle`. */
+export const screenContentStyle: ViewStyle = styles.content;

@@ -30,14 +30,21 @@ function Dot({ x, y, tone }: Point & { tone: Tone }): ReactElement {
   return <Circle cx={x} cy={y} r={9} fill={colors[tone]} stroke={colors.card} strokeWidth={3} />;
 }
 
-function Label({ x, y, tone, text }: Point & { tone: Tone; text: string }): ReactElement {
+interface LabelProps extends Point {
+  tone: Tone;
+  text: string;
+  /** For a label that can lie on the outline of the circle. */
+  isFilled?: boolean;
+}
+
+function Label({ x, y, tone, text, isFilled = false }: LabelProps): ReactElement {
   return (
     <View style={[styles.labelArea, { left: x - LABEL_WIDTH / 2, top: y }]}>
       <AppText
         variant="detailStrong"
-        color={tone}
+        color={isFilled ? 'inverse' : tone}
         allowFontScaling={false}
-        style={[styles.label, { backgroundColor: tones[tone].surface }]}
+        style={isFilled && [styles.filledLabel, { backgroundColor: colors[tone] }]}
       >
         {text}
       </AppText>
@@ -87,12 +94,12 @@ export function RangeDiagram({ radiusM, measurement }: RangeDiagramProps): React
         <Dot {...driver} tone={tone} />
       </Svg>
       <Label x={stop.x} y={stop.y + 20} tone="primary" text={formatDistance(radiusM)} />
-      <Label x={driver.x} y={driver.y - 36} tone={tone} text={t('stops.checkIn.you')} />
+      <Label x={driver.x} y={driver.y - 32} tone={tone} text={t('stops.checkIn.you')} isFilled />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   labelArea: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
-  label: { paddingHorizontal: spacing.xs, borderRadius: radii.thumbnail },
+  filledLabel: { paddingHorizontal: spacing.sm, borderRadius: radii.pill },
 });
