@@ -28,7 +28,7 @@ export function getExpenseId(action: DriverAction): string | null {
 export class SimulatedDriver {
   /** By actionId, in the order in which the phone reported them as saved. */
   readonly confirmedActions = new Map<string, DriverAction>();
-  /** Every failure that the phone has shown, by actionId. */
+  /** Every failure that the phone has shown. A retried item can fail again with another code. */
   readonly shownFailures = new Map<string, { action: DriverAction; failureCode: AppErrorCode }>();
   /** The failed actions that he chose to discard or correct. */
   readonly withdrawnActionIds = new Set<string>();
@@ -53,7 +53,7 @@ export class SimulatedDriver {
     if (this.isSaving) this.confirmQueuedActions();
     this.isSaving = false;
     for (const item of this.phone.getOutboxItems().filter(isFailed))
-      this.shownFailures.set(item.id, item);
+      this.shownFailures.set(`${item.id}:${item.failureCode}`, item);
   }
 
   /** Does nothing when the screens would not offer `step`. */
