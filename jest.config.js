@@ -2,6 +2,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@bugsnag',
   '@gorhom',
   '@reduxjs/toolkit',
   'react-freeze',

@@ -9,6 +9,9 @@ test('orders and filters', async ({ phone, t }) => {
   await phone.getButton(/-0005/).evaluate(card => card.scrollIntoView());
   await phone.captureScreenshot('dispatch-board-attention');
 
+  await phone.page.getByTestId('paged-list').evaluate(list => (list.scrollTop = list.scrollHeight));
+  await phone.captureScreenshot('dispatch-board-end');
+
   await phone.page.getByRole('radio', { name: t('common.orderStatus.rejected') }).click();
   await expect(phone.getButton(/-0002/)).toBeInViewport();
   await phone.captureScreenshot('dispatch-board-rejected');

@@ -17,7 +17,7 @@ export type { ExpenseValues, RefusedExpense } from '../../store/refused-expenses
 export { selectIsOffline } from '../../store/sync-status.slice';
 export type { DriverActionDraft } from '../../sync/enqueue-actions';
 export { OrderFailureNotice } from './components/failure-notice.component';
-export { SyncBanner } from './components/sync-banner.component';
+export { SyncStatusNotice } from './components/sync-status-notice.component';
 export { SyncSummaryCard } from './components/sync-summary-card.component';
 export { useAppSelector, useDriverSync } from './driver-sync.context';
 export { DriverSyncProvider } from './driver-sync.provider';

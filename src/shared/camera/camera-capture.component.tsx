@@ -16,10 +16,10 @@ import {
   Shutter,
 } from './camera-controls.component';
 import { CameraPermissionGate } from './camera-permission-gate.component';
-import { styles } from './photo-capture.style';
-import { usePhotoCaptureViewModel, type PhotoCaptureHandlers } from './photo-capture.view-model';
+import { styles } from './camera-capture.style';
+import { useCameraCaptureViewModel, type CameraCaptureHandlers } from './camera-capture.view-model';
 
-interface PhotoCaptureProps extends PhotoCaptureHandlers {
+interface CameraCaptureProps extends CameraCaptureHandlers {
   title: string;
   subject: CameraViewProps['subject'];
   /** Above the shutter. */
@@ -32,7 +32,7 @@ interface PhotoCaptureProps extends PhotoCaptureHandlers {
 }
 
 /** The viewfinder, then a review step. It fills its parent, so a form can show it in its place. */
-export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
+export function CameraCapture(props: CameraCaptureProps): ReactElement {
   return (
     <CameraPermissionGate title={props.title} onClose={props.onClose}>
       <CaptureSteps {...props} />
@@ -48,12 +48,12 @@ function CaptureSteps({
   isShutterDisabled = false,
   reviewFields,
   ...handlers
-}: PhotoCaptureProps): ReactElement {
+}: CameraCaptureProps): ReactElement {
   const { t } = useTranslation();
   const { CameraView } = useDeviceServices();
   const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraHandle>(null);
-  const viewModel = usePhotoCaptureViewModel(cameraRef, handlers);
+  const viewModel = useCameraCaptureViewModel(cameraRef, handlers);
   const { review, cameraStatus, isTorchOn, capture } = viewModel;
 
   const torchButton = cameraStatus.hasTorch && !review && (

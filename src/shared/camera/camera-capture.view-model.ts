@@ -19,14 +19,14 @@ const STOPPED_STATUS: CameraStatus = { isReady: false, hasTorch: false };
 /** Its JPEG is already at `getMediaFilePath(userId, id, 'jpeg')`. */
 export type CapturedPhoto = Pick<Photo, 'id' | 'takenAt' | 'lat' | 'lng'>;
 
-export interface PhotoCaptureHandlers {
+export interface CameraCaptureHandlers {
   /** True returns to the viewfinder. False, or a rejection, which is shown, keeps the review step. */
   onSave: (photo: CapturedPhoto) => boolean | Promise<boolean>;
   onPositionRead: (position: Position) => void;
   onClose: () => void;
 }
 
-interface PhotoCaptureViewModel {
+interface CameraCaptureViewModel {
   isActive: boolean;
   cameraStatus: CameraStatus;
   hasCameraFailed: boolean;
@@ -44,10 +44,10 @@ interface PhotoCaptureViewModel {
   requestClose: () => void;
 }
 
-export function usePhotoCaptureViewModel(
+export function useCameraCaptureViewModel(
   cameraRef: RefObject<CameraHandle | null>,
-  { onSave, onPositionRead, onClose }: PhotoCaptureHandlers,
-): PhotoCaptureViewModel {
+  { onSave, onPositionRead, onClose }: CameraCaptureHandlers,
+): CameraCaptureViewModel {
   const { t } = useTranslation();
   const { fileStorage, crashReporter } = useDeviceServices();
   const user = useUser();
@@ -58,7 +58,7 @@ export function usePhotoCaptureViewModel(
   const [cameraStatus, setCameraStatus] = useState(STOPPED_STATUS);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [review, setReview] = useState<PhotoCaptureViewModel['review']>(null);
+  const [review, setReview] = useState<CameraCaptureViewModel['review']>(null);
 
   const capture = useAsyncTask(async () => {
     if (!cameraRef.current) return;

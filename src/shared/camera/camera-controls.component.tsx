@@ -11,7 +11,7 @@ import { ErrorNotice } from '../components/states.component';
 import { Touchable } from '../components/touchable.component';
 import { useAsyncTask, type AsyncTask } from '../hooks/use-async-task';
 import { colors } from '../theme';
-import { styles } from './photo-capture.style';
+import { styles } from './camera-capture.style';
 
 export function CameraFailureNotice({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { toError } from '../../core/api-error';
 import { useDeviceServices } from '../../core/device-services.context';
 import { Button } from './button.component';
 import { Screen } from './screen.component';
@@ -28,9 +29,7 @@ export function ReportingErrorBoundary({ children }: { children: ReactNode }): R
   return (
     <ErrorBoundary
       FallbackComponent={CrashFallback}
-      onError={error =>
-        crashReporter.reportError(error instanceof Error ? error : new Error(String(error)))
-      }
+      onError={error => crashReporter.reportError(toError(error))}
     >
       {children}
     </ErrorBoundary>

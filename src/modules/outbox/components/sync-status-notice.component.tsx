@@ -9,7 +9,7 @@ import { useAppSelector } from '../driver-sync.context';
 import { FailureNotice } from './failure-notice.component';
 
 /** Red asks the driver to act. Amber only informs: waiting items are sent by themselves. */
-export function SyncBanner(): ReactElement | null {
+export function SyncStatusNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useAppSelector(selectIsOffline);

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../../core/route-params';
-import { PhotoCapture } from '../../../../shared/camera/photo-capture.component';
-import type { CapturedPhoto } from '../../../../shared/camera/photo-capture.view-model';
+import { CameraCapture } from '../../../../shared/camera/camera-capture.component';
+import type { CapturedPhoto } from '../../../../shared/camera/camera-capture.view-model';
 import { Button } from '../../../../shared/components/button.component';
 import { TextField } from '../../../../shared/components/form/text-field.component';
 import { Header } from '../../../../shared/components/header.component';
@@ -73,7 +73,7 @@ function ExpenseForm({ order, expenseId }: { order: Order; expenseId?: string })
       </Column>
       {isCameraOpen && (
         <View style={StyleSheet.absoluteFill}>
-          <PhotoCapture
+          <CameraCapture
             title={t('expenses.receipt.label')}
             subject="receipt"
             onSave={savePhoto}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { AppErrorCode } from '../../../../core/api-error';
-import type { CapturedPhoto } from '../../../../shared/camera/photo-capture.view-model';
+import type { CapturedPhoto } from '../../../../shared/camera/camera-capture.view-model';
 import { showToast } from '../../../../shared/components/toast.component';
 import { useAsyncTask, type AsyncTask } from '../../../../shared/hooks/use-async-task';
 import { useDiscardGuard } from '../../../../shared/hooks/use-discard-guard';

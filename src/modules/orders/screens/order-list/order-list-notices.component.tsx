@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../../shared/components/layout.component';
 import { Notice } from '../../../../shared/components/notice.component';
-import { selectOrder, SyncBanner, useAppSelector, useDriverSync } from '../../../outbox';
+import { selectOrder, SyncStatusNotice, useAppSelector, useDriverSync } from '../../../outbox';
 import type { OrderListViewModel } from './order-list.view-model';
 
 function CancellationNotice({ orderId }: { orderId: string }): ReactElement | null {
@@ -34,7 +34,7 @@ export function OrderListNotices({ viewModel }: { viewModel: OrderListViewModel 
       {cancelledOrderIds.map(orderId => (
         <CancellationNotice key={orderId} orderId={orderId} />
       ))}
-      <SyncBanner />
+      <SyncStatusNotice />
       {refreshErrorCode && (
         <Notice
           tone="warning"

@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../../core/route-params';
-import { PhotoCapture } from '../../../../shared/camera/photo-capture.component';
+import { CameraCapture } from '../../../../shared/camera/camera-capture.component';
 import { Button } from '../../../../shared/components/button.component';
 import { Notice } from '../../../../shared/components/notice.component';
 import { OrderMissingScreen } from '../../../../shared/components/orders/order-missing.component';
@@ -50,7 +50,7 @@ function StopCamera(orderStop: OrderStop): ReactElement {
   );
 
   return (
-    <PhotoCapture
+    <CameraCapture
       title={getTitle()}
       subject="cargo"
       savedPhotos={savedPhotos}

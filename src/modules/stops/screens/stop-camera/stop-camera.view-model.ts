@@ -7,7 +7,7 @@ import {
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { CapturedPhoto } from '../../../../shared/camera/photo-capture.view-model';
+import type { CapturedPhoto } from '../../../../shared/camera/camera-capture.view-model';
 import { useConfirmation } from '../../../../shared/components/sheets/confirmation.component';
 import { useAsyncTask, type AsyncTask } from '../../../../shared/hooks/use-async-task';
 import { useValidatedForm } from '../../../../shared/hooks/use-validated-form';
