@@ -48,4 +48,6 @@ export interface Tables {
   signatures: Omit<Signature, 'remoteUrl'>;
   expenses: Omit<Expense, 'receipt' | 'reviewerName'> &
     InsertionOrdered & { reviewedBy: string | null };
+  /** Written only by a trigger on `expenses`. */
+  expenseTotals: Pick<Expense, 'driverId' | 'status' | 'amount'> & { expenseCount: number };
 }

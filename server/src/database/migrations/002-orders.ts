@@ -32,6 +32,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on orders (status, planned_date, insertion_index);
     create index on orders (driver_id, planned_date, insertion_index);
     create index on orders (driver_id, finished_at, insertion_index);
+    create index on orders (search_text text_pattern_ops);
     create index on orders using gin (search_text gin_trgm_ops) with (fastupdate = off);
 
     create table legs (

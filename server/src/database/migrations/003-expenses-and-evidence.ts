@@ -21,10 +21,35 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       version integer not null check (version > 0)
     );
     create index on expenses (order_id);
-    -- The included columns let the totals of the review queue come from the index alone.
-    create index on expenses (spent_at, id) include (amount);
-    create index on expenses (status, spent_at, id) include (amount);
-    create index on expenses (driver_id, spent_at, id) include (status, amount);
+    create index on expenses (spent_at, id);
+    create index on expenses (status, spent_at, id);
+    create index on expenses (driver_id, spent_at, id);
+
+    -- Spares the review queue a scan of the whole expense history for its totals.
+    create table expense_totals (
+      driver_id uuid not null references users,
+      status text not null,
+      expense_count integer not null,
+      amount bigint not null,
+      primary key (driver_id, status)
+    );
+
+    create function update_expense_totals() returns trigger language plpgsql as $$
+    begin
+      if tg_op in ('UPDATE', 'DELETE') then
+        update expense_totals set expense_count = expense_count - 1, amount = amount - old.amount
+        where driver_id = old.driver_id and status = old.status;
+      end if;
+      if tg_op in ('INSERT', 'UPDATE') then
+        insert into expense_totals as totals values (new.driver_id, new.status, 1, new.amount)
+        on conflict (driver_id, status) do update
+        set expense_count = totals.expense_count + 1, amount = totals.amount + new.amount;
+      end if;
+      return null;
+    end
+    $$;
+    create trigger update_expense_totals after insert or update or delete on expenses
+      for each row execute function update_expense_totals();
 
     create table check_ins (
       id uuid primary key,

@@ -22,21 +22,11 @@ export interface ReviewRow {
   driver: DriverSummary;
 }
 
-function selectExpenses(
-  database: Database,
-  { status, driverId }: ExpenseQuery,
-): SelectQueryBuilder<Tables, 'expenses', object> {
-  let query = database.selectFrom('expenses');
-  if (status) query = query.where('expenses.status', '=', status);
-  if (driverId) query = query.where('expenses.driverId', '=', driverId);
-  return query;
-}
-
 function selectReviewRows(
   database: Database,
-  filter: ExpenseQuery = {},
 ): SelectQueryBuilder<Tables, 'expenses' | 'orders', ReviewRow> {
-  return selectExpenses(database, filter)
+  return database
+    .selectFrom('expenses')
     .innerJoin('orders', 'orders.id', 'expenses.orderId')
     .select([expenseJson.as('expense'), 'orders.code as orderCode', orderDriverJson.as('driver')]);
 }
@@ -47,13 +37,15 @@ export function findReviewRow(database: Database, id: string): Promise<ReviewRow
 
 export function listReviewRows(
   database: Database,
-  filter: ExpenseQuery,
+  { status, driverId, cursor }: ExpenseQuery,
   { direction, limit }: { direction: 'asc' | 'desc'; limit: number },
 ): Promise<ReviewRow[]> {
-  let query = selectReviewRows(database, filter);
-  if (filter.cursor) {
+  let query = selectReviewRows(database);
+  if (status) query = query.where('expenses.status', '=', status);
+  if (driverId) query = query.where('expenses.driverId', '=', driverId);
+  if (cursor) {
     const operator = direction === 'asc' ? '>' : '<';
-    query = query.where(sql`(spent_at, expenses.id)`, operator, sql`(${sql.join(filter.cursor)})`);
+    query = query.where(sql`(spent_at, expenses.id)`, operator, sql`(${sql.join(cursor)})`);
   }
   return query
     .orderBy('spentAt', direction)
@@ -64,12 +56,15 @@ export function listReviewRows(
 
 export function sumExpenses(
   database: Database,
-  filter: ExpenseQuery,
+  { status, driverId }: ExpenseQuery,
 ): Promise<Pick<ExpensePage, 'totalCount' | 'totalAmount'>> {
-  return selectExpenses(database, filter)
+  let query = database.selectFrom('expenseTotals');
+  if (status) query = query.where('status', '=', status);
+  if (driverId) query = query.where('driverId', '=', driverId);
+  return query
     .select([
-      sql<number>`count(*)`.as('totalCount'),
-      sql<number>`coalesce(sum(amount), 0)`.as('totalAmount'),
+      sql<number>`coalesce(sum(expense_count), 0)`.as('totalCount'),
+      sql<number>`coalesce(sum(amount), 0)::bigint`.as('totalAmount'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -1,6 +1,7 @@
 import type { Order, OrderStatus } from '@kilopost/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { prepareAs } from '../../database/prepared-statements';
 import { toSearchPattern } from '../../database/search-pattern';
 import { orderJson } from './order-json';
 
@@ -28,12 +29,21 @@ export async function findOrder(database: Database, orderId: string): Promise<Or
 /** Returns the orders in the sequence of `orderIds`. */
 export async function listOrdersById(database: Database, orderIds: string[]): Promise<Order[]> {
   const { rows } = await sql<{ order: Order }>`
+    ${prepareAs('list_orders_by_id')}
     select ${orderJson} as "order"
     from unnest(${orderIds}::uuid[]) with ordinality as requested (id, index)
     join orders using (id)
     order by requested.index
   `.execute(database);
   return rows.map(row => row.order);
+}
+
+/**
+ * `search_text` starts with the order's code. Anchoring a code lets the search skip the trigram
+ * index, in which "to-2027-" matches every order of that year.
+ */
+function toOrderSearchPattern(searchText: string): string {
+  return toSearchPattern(searchText).replace(/^%(to-\d{4}-)/, '$1');
 }
 
 export function listBoardOrders(
@@ -45,7 +55,7 @@ export function listBoardOrders(
   if (status) query = query.where('status', '=', status);
   if (driverId) query = query.where('driverId', '=', driverId);
   if (plannedDate) query = query.where('plannedDate', '=', plannedDate);
-  if (searchText) query = query.where('searchText', 'like', toSearchPattern(searchText));
+  if (searchText) query = query.where('searchText', 'like', toOrderSearchPattern(searchText));
   if (cursor)
     query = query.where(sql`(planned_date, insertion_index)`, '<', sql`(${sql.join(cursor)})`);
   return query

@@ -123,6 +123,36 @@ describe('the review queue', () => {
     expect(page).toMatchObject({ totalCount: 2, totalAmount: 120 });
   });
 
+  it('totals the new amount of an edited expense', async () => {
+    const expense = await createPendingExpense(users, { amount: 100 });
+    await updateExpense(users.driver, expense, { amount: 70 });
+
+    const page = await fetchDriverExpenses({ status: 'pending' });
+
+    expect(page).toMatchObject({ totalCount: 1, totalAmount: 70 });
+  });
+
+  it('removes a deleted expense from the totals', async () => {
+    await createPendingExpense(users, { amount: 100 });
+    const expense = await createPendingExpense(users, { amount: 20 });
+    await deleteExpense(users.driver, expense.id);
+
+    const page = await fetchDriverExpenses({ status: 'pending' });
+
+    expect(page).toMatchObject({ totalCount: 1, totalAmount: 100 });
+  });
+
+  it('totals every one of several concurrent approvals', async () => {
+    const expenses = await Promise.all(
+      [100, 20, 3].map(amount => createPendingExpense(users, { amount })),
+    );
+    await Promise.all(expenses.map(expense => approveExpense(users.dispatcher, expense)));
+
+    const page = await fetchDriverExpenses({ status: 'approved' });
+
+    expect(page).toMatchObject({ totalCount: 3, totalAmount: 123 });
+  });
+
   it('has zero totals when it is empty', async () => {
     const page = await fetchDriverExpenses({ status: 'pending' });
 

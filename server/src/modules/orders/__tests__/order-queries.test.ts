@@ -88,6 +88,7 @@ describe('the dispatch board', async () => {
     ['date', { plannedDate: '2026-03-01' }],
     ['customer without diacritics', { searchText: ' THEP  dong ' }],
     ['code', { searchText: order.code.toLowerCase() }],
+    ['code without its prefix', { searchText: order.code.replace('TO-', '') }],
     ['a literal percent sign', { searchText: '%' }],
     [
       'status among empty parameters',
