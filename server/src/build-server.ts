@@ -7,7 +7,7 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { throwNotFound } from './http/api-error';
 import { handleError } from './http/error-handler';
-import { createLoggerOptions } from './http/logger-options';
+import { createLoggerOptions, SingleLineLogController } from './http/logger-options';
 import { OPENAPI_OPTIONS } from './http/openapi-options';
 import { systemRoutes } from './http/system.routes';
 import { authRoutes } from './modules/auth/auth.routes';
@@ -27,6 +27,7 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
   const { config } = context;
   const server = fastify({
     logger: createLoggerOptions(config.logLevel),
+    logController: new SingleLineLogController(),
     trustProxy: config.trustProxy,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -48,6 +48,18 @@ describe('mail', () => {
 });
 
 describe('logs', () => {
+  it("have a request's path and status in one line", async () => {
+    const { server, users } = await startServerWithUsers();
+
+    await sendRequest(users.dispatcher, 'GET', '/drivers');
+
+    const logLine = await waitUntil(() => /.*\/drivers.*\n/.exec(server.output.stdout)?.[0]);
+    expect(JSON.parse(logLine)).toMatchObject({
+      req: { method: 'GET', url: '/drivers' },
+      res: { statusCode: 200 },
+    });
+  });
+
   it('hold no password, token, code or coordinate at the trace level', async () => {
     const inbox = await startSmtpInbox();
     const { server, users } = await startServerWithUsers({

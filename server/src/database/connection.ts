@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
+import { enablePreparedStatements } from './prepared-statements';
 import type { Tables } from './tables';
 
 /** Shorter than the app's request timeout, so that overload is answered with a 503. */
@@ -39,7 +40,7 @@ export function createDatabase(databaseUrl: string): Database {
   pool.on('connect', client => client.on('error', ignoreConnectionError));
 
   return new Kysely({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -1,4 +1,9 @@
-import type { FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 
 /** Logs a fixed list of fields, so that no password, token, code or coordinate can be among them. */
 export function createLoggerOptions(level: string): FastifyServerOptions['logger'] {
@@ -11,4 +16,19 @@ export function createLoggerOptions(level: string): FastifyServerOptions['logger
       err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
     },
   };
+}
+
+/** Logs a request together with its response. Fastify's default is a line for each. */
+export class SingleLineLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
+  }
 }

@@ -19,13 +19,16 @@ export async function insertSession(
   return rows[0]?.id;
 }
 
-export function findSessionUser(database: Database, sessionId: string): Promise<User | undefined> {
-  return database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(USER_COLUMNS)
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+/** Runs for every request, so it is constant text, which Kysely need not compile. */
+export async function findSessionUser(
+  database: Database,
+  sessionId: string,
+): Promise<User | undefined> {
+  const { rows } = await sql<User>`
+    select id, username, full_name, role, vehicle_plate, active from users
+    where id = (select user_id from sessions where id = ${sessionId})
+  `.execute(database);
+  return rows[0];
 }
 
 /** Sets a new expiry on an unexpired session, and returns that session's id and user. */

@@ -22,7 +22,7 @@ import {
 } from '../expenses/expenses.repository';
 import type { Image } from '../media/decode-image';
 import { deleteMedia, insertMedia, insertPhoto, insertSignature } from '../media/media.repository';
-import { insertCheckIn, updateLegProgress, updateStopProgress } from '../trips/trips.repository';
+import { saveCheckIn, updateLegProgress, updateStopProgress } from '../trips/trips.repository';
 import { executeOrderAction } from './order-actions.service';
 
 function getLeg(order: Order, legId: string): Leg {
@@ -47,9 +47,8 @@ async function saveDriverAction(
     case 'startLeg':
       return updateLegProgress(transaction, getLeg(order, action.legId));
     case 'createCheckIn': {
-      const stop = getStop(order, action.stopId);
-      await insertCheckIn(transaction, stop.checkIn ?? throwNotFound('check-in', action.id));
-      return updateStopProgress(transaction, stop);
+      const { checkIn, status } = getStop(order, action.stopId);
+      return saveCheckIn(transaction, checkIn ?? throwNotFound('check-in', action.id), status);
     }
     case 'completeStop': {
       const stop = getStop(order, action.stopId);

@@ -6,6 +6,7 @@ import {
 } from '@kilopost/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
+import { prepareAs } from '../../database/prepared-statements';
 import type { Tables } from '../../database/tables';
 import { orderJson } from './order-json';
 
@@ -82,6 +83,7 @@ export async function findOrderWithAction(
   actionId: string,
 ): Promise<OrderWithAction | undefined> {
   const { rows } = await sql<OrderWithAction>`
+    ${prepareAs('find_order_with_action')}
     select ${orderJson} as "order", order_actions.request_hash, order_actions.server_time
     from orders left join order_actions on order_actions.id = ${actionId}
     where orders.id = ${orderId}

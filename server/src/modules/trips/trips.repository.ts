@@ -23,6 +23,16 @@ export async function updateStopProgress(
     .execute();
 }
 
-export async function insertCheckIn(transaction: Database, checkIn: CheckIn): Promise<void> {
-  await transaction.insertInto('checkIns').values(checkIn).execute();
+/** Inserts `checkIn` and sets the status of its stop, in one round trip. */
+export async function saveCheckIn(
+  transaction: Database,
+  checkIn: CheckIn,
+  stopStatus: Stop['status'],
+): Promise<void> {
+  await transaction
+    .with('checkIn', query => query.insertInto('checkIns').values(checkIn))
+    .updateTable('stops')
+    .set({ status: stopStatus })
+    .where('id', '=', checkIn.stopId)
+    .execute();
 }
